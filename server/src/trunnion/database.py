@@ -1,0 +1,62 @@
+"""The declarative base, the engine and the per-request transaction."""
+
+from collections.abc import AsyncIterator
+from datetime import datetime
+from typing import Annotated, Any, ClassVar
+from uuid import UUID
+
+from fastapi import Depends, Request
+from pydantic import TypeAdapter
+from sqlalchemy import ARRAY, DateTime, Dialect, MetaData, Text, TypeDecorator, Uuid
+from sqlalchemy.dialects.postgresql import JSONB
+from sqlalchemy.ext.asyncio import AsyncEngine, AsyncSession, create_async_engine
+from sqlalchemy.orm import DeclarativeBase
+
+from trunnion.settings import DatabaseSettings
+
+
+class Base(DeclarativeBase):
+    metadata = MetaData(
+        naming_convention={
+            "pk": "pk_%(table_name)s",
+            "fk": "fk_%(table_name)s_%(column_0_name)s",
+            "uq": "uq_%(table_name)s_%(column_0_N_name)s",
+            "ix": "ix_%(table_name)s_%(column_0_N_name)s",
+        }
+    )
+    type_annotation_map: ClassVar = {
+        str: Text,
+        datetime: DateTime(timezone=True),
+        list[UUID]: ARRAY(Uuid),
+    }
+
+
+class ValidatedJson(TypeDecorator[Any]):
+    """A JSONB column that holds a value of the Pydantic-compatible `value_type`."""
+
+    impl = JSONB(none_as_null=True)
+    cache_ok = True
+
+    def __init__(self, value_type: Any) -> None:
+        super().__init__()
+        self.value_type = value_type
+        self.adapter: TypeAdapter[Any] = TypeAdapter(value_type)
+
+    def process_bind_param(self, value: Any, dialect: Dialect) -> Any:
+        return None if value is None else self.adapter.dump_python(value, mode="json")
+
+    def process_result_value(self, value: Any, dialect: Dialect) -> Any:
+        return None if value is None else self.adapter.validate_python(value)
+
+
+def create_database_engine(settings: DatabaseSettings) -> AsyncEngine:
+    return create_async_engine(settings.sqlalchemy_url, pool_pre_ping=True, hide_parameters=True)
+
+
+async def open_transaction(request: Request) -> AsyncIterator[AsyncSession]:
+    async with request.app.state.session_factory.begin() as session:
+        yield session
+
+
+# The "function" scope commits before the response is sent, so a 2xx status implies durability.
+DatabaseSession = Annotated[AsyncSession, Depends(open_transaction, scope="function")]
