@@ -1,0 +1,27 @@
+const ESM_PACKAGES = [
+  '(jest-)?react-native[^/]*',
+  '@react-native[^/]*',
+  '@react-navigation',
+  '@reduxjs',
+  '@shopify',
+  'd3-[^/]*',
+  'immer',
+  'internmap',
+  'lucide-react-native',
+  'react-redux',
+  'standard-navigation',
+  'uuid',
+];
+
+module.exports = {
+  preset: '@react-native/jest-preset',
+  resolver: 'react-native-reanimated/jest/resolver.js',
+  roots: ['src', 'dev', 'test', 'benchmarks'],
+  // Reading a global through Jest's sandbox makes numeric loops a hundred times slower.
+  sandboxInjectedGlobals: ['Math'],
+  setupFiles: ['react-native-gesture-handler/jestSetup'],
+  setupFilesAfterEnv: ['<rootDir>/test/setup.ts'],
+  testTimeout: 120_000,
+  transform: {'\\.mjs$': 'babel-jest'},
+  transformIgnorePatterns: [`node_modules/(?!(${ESM_PACKAGES.join('|')})/)`],
+};
