@@ -1,0 +1,91 @@
+import {and, desc, eq, sql, type SQL} from 'drizzle-orm';
+import {alias} from 'drizzle-orm/sqlite-core';
+import type {Node, Point, Site} from '../domain/records';
+import {
+  buildSiteTree,
+  type PointWithReading,
+  type SiteTree,
+} from '../domain/tree';
+import type {Connection} from './database';
+import {isCountedReading} from './readings';
+import {findRecord} from './records';
+import {nodes, points, readings} from './schema';
+
+/** Returns the points that match `filter`, each with its latest counted reading. */
+export async function listPointsWithReading(
+  connection: Connection,
+  filter: SQL | undefined,
+): Promise<PointWithReading[]> {
+  const latest = alias(readings, 'latest');
+  const latestId = connection
+    .select({id: readings.id})
+    .from(readings)
+    .where(and(eq(readings.pointId, points.id), isCountedReading))
+    .orderBy(desc(readings.takenAt), desc(readings.id))
+    .limit(1);
+  return connection
+    .select({
+      point: points,
+      latestReading: {
+        id: latest.id,
+        overall: latest.overall,
+        takenAt: latest.takenAt,
+        fields: latest.fields,
+        findings: latest.findings,
+      },
+    })
+    .from(points)
+    .leftJoin(latest, eq(latest.id, sql`${latestId}`))
+    .where(filter);
+}
+
+export async function getSiteTree(
+  connection: Connection,
+  siteId: string,
+): Promise<SiteTree> {
+  return buildSiteTree(
+    await connection.select().from(nodes).where(eq(nodes.siteId, siteId)),
+    await listPointsWithReading(connection, eq(points.siteId, siteId)),
+  );
+}
+
+/** Returns the nodes from the root down to `nodeId`, or null if one is deleted or missing. */
+export async function findNodePath(
+  connection: Connection,
+  nodeId: string,
+): Promise<Node[] | null> {
+  const path: Node[] = [];
+  let nextId: string | null = nodeId;
+  while (nextId !== null) {
+    const node: Node | null = await findRecord(connection, 'node', nextId);
+    // Moves on two phones can form a cycle, until the server refuses one of them.
+    if (!node || node.deletedAt || path.some(({id}) => id === node.id)) {
+      return null;
+    }
+    path.unshift(node);
+    nextId = node.parentId;
+  }
+  return path;
+}
+
+export interface PointContext {
+  point: Point;
+  asset: Node;
+  areas: Node[];
+  site: Site;
+}
+
+/** Returns null if the point is deleted, hidden by a deleted node or not on the phone. */
+export async function findPointContext(
+  connection: Connection,
+  pointId: string,
+): Promise<PointContext | null> {
+  const point = await findRecord(connection, 'point', pointId);
+  if (point === null || point.deletedAt !== null) {
+    return null;
+  }
+  const areas = await findNodePath(connection, point.assetId);
+  const asset = areas?.pop();
+  const site = await findRecord(connection, 'site', point.siteId);
+  return areas && asset && site ? {point, asset, areas, site} : null;
+}
