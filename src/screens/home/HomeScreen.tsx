@@ -1,0 +1,40 @@
+import type {ReactElement} from 'react';
+import {ScreenLayout} from '../../components/ui';
+import {getSiteTree} from '../../database/tree';
+import {useLiveQuery} from '../../hooks/useLiveQuery';
+import {AttentionSection} from '../attention/components/AttentionSection';
+import {AsyncContent} from '../shared/AsyncContent';
+import {NoAssetsPlaceholder} from '../shared/NoAssetsPlaceholder';
+import {SiteScreen} from '../shared/SiteScreen';
+import {useSyncRefresh} from '../shared/useSyncRefresh';
+import {CountTiles} from './components/CountTiles';
+import {HomeHeader} from './components/HomeHeader';
+
+function SiteOverview({siteId}: {siteId: string}) {
+  const result = useLiveQuery(getSiteTree, siteId);
+  const refresh = useSyncRefresh();
+  return (
+    <ScreenLayout header={<HomeHeader />} refresh={refresh}>
+      <AsyncContent result={result}>
+        {tree =>
+          tree.assets.length === 0 ? (
+            <NoAssetsPlaceholder />
+          ) : (
+            <>
+              <CountTiles siteId={siteId} tree={tree} />
+              <AttentionSection tree={tree} />
+            </>
+          )
+        }
+      </AsyncContent>
+    </ScreenLayout>
+  );
+}
+
+export function HomeScreen(): ReactElement {
+  return (
+    <SiteScreen header={<HomeHeader />}>
+      {site => <SiteOverview siteId={site.id} />}
+    </SiteScreen>
+  );
+}

@@ -1,0 +1,61 @@
+import CloudOff from 'lucide-react-native/icons/cloud-off';
+import Factory from 'lucide-react-native/icons/factory';
+import type {ReactElement, ReactNode} from 'react';
+import {useTranslation} from 'react-i18next';
+import {
+  EmptyPlaceholder,
+  LoadingPlaceholder,
+  ScreenLayout,
+} from '../../components/ui';
+import type {Site} from '../../domain/records';
+import {useErrorMessage} from '../../hooks/useErrorMessage';
+import {useSession} from '../../hooks/useSession';
+import {useSiteSelection} from '../../hooks/useSite';
+import {useSyncStatus} from '../../hooks/useSyncStatus';
+
+function FirstLoadPlaceholder() {
+  const {t} = useTranslation();
+  const getErrorMessage = useErrorMessage();
+  const {syncLoop} = useSession();
+  const {isOnline, isSyncing, error} = useSyncStatus();
+  if (isOnline && (isSyncing || !error)) {
+    return <LoadingPlaceholder />;
+  }
+  return (
+    <EmptyPlaceholder
+      icon={CloudOff}
+      tone="neutral"
+      title={t('sync.firstLoadFailed')}
+      message={isOnline ? getErrorMessage(error) : t('sync.firstLoadOffline')}
+      action={{label: t('common.retry'), onPress: syncLoop.requestSync}}
+    />
+  );
+}
+
+interface Props {
+  /** Shown while there is no site to show. */
+  header: ReactNode;
+  children: (site: Site) => ReactElement;
+}
+
+/** The first-load and no-site states of a screen about the selected site. */
+export function SiteScreen({header, children}: Props): ReactElement {
+  const {t} = useTranslation();
+  const {site, isLoading} = useSiteSelection();
+  if (site && !isLoading) {
+    return children(site);
+  }
+  return (
+    <ScreenLayout header={header}>
+      {isLoading ? (
+        <FirstLoadPlaceholder />
+      ) : (
+        <EmptyPlaceholder
+          icon={Factory}
+          title={t('home.noSite')}
+          message={t('home.noSiteHint')}
+        />
+      )}
+    </ScreenLayout>
+  );
+}
