@@ -1,0 +1,12 @@
+import {defineConfig} from '@playwright/test';
+import baseConfig from '../../playwright.config';
+
+export default defineConfig({
+  ...baseConfig,
+  testDir: '.',
+  testMatch: '*.screens.ts',
+  globalSetup: '../support/globalSetup.ts',
+  metadata: {needsDemoPlant: true},
+  outputDir: '../../test-results',
+  timeout: 600_000,
+});

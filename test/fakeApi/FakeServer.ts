@@ -1,0 +1,103 @@
+import {setTimeout as sleep} from 'node:timers/promises';
+import {v4 as createUuid} from 'uuid';
+import {ApiError, createUnreachableError} from '../../src/api/ApiError';
+import type {
+  CreateBodies,
+  Entity,
+  Role,
+  ServerRecord,
+  ServerRecords,
+  User,
+} from '../../src/domain/records';
+import {getAuthorField} from '../../src/sync/recordWriter';
+
+/** The rows behind the fake API. It checks no roles and resolves no conflicts. */
+export class FakeServer {
+  latencyMs = 0;
+  isOffline = false;
+  /** While set, every write is answered with it. */
+  refusal: ApiError | null = null;
+
+  readonly user: User;
+  readonly media = new Map<string, Uint8Array>();
+  readonly epoch = createUuid();
+  version = 0;
+  private readonly rows = new Map<
+    string,
+    {entity: Entity; record: ServerRecord}
+  >();
+
+  constructor(role: Role = 'technician') {
+    this.user = {
+      id: createUuid(),
+      email: `${role}@example.com`,
+      displayName: `Test ${role}`,
+      role,
+      siteIds: [],
+    };
+  }
+
+  /** Applies the latency and offline switches to a read. */
+  async respond<T>(createResponse: () => T): Promise<Awaited<T>> {
+    await sleep(this.latencyMs);
+    if (this.isOffline) {
+      throw createUnreachableError('Network Error');
+    }
+    return await createResponse();
+  }
+
+  /** Applies all three switches to a write. */
+  respondToWrite<T>(write: () => T): Promise<Awaited<T>> {
+    return this.respond(() => {
+      if (this.refusal) {
+        throw this.refusal;
+      }
+      return write();
+    });
+  }
+
+  listRecords<E extends Entity>(entity: E): ServerRecords[E][] {
+    return [...this.rows.values()]
+      .filter(row => row.entity === entity)
+      .map(row => row.record as ServerRecords[E]);
+  }
+
+  getRecord(id: string): ServerRecord {
+    const row = this.rows.get(id);
+    if (!row) {
+      throw new ApiError(404, {
+        code: 'not_found',
+        message: `record ${id} was not found`,
+        field: 'id',
+      });
+    }
+    return row.record;
+  }
+
+  insertRecord<E extends Entity>(
+    entity: E,
+    body: CreateBodies[E],
+  ): ServerRecords[E] {
+    if (!this.rows.has(body.id)) {
+      const metadata = {
+        [getAuthorField(entity)]: this.user.id,
+        version: ++this.version,
+        deletedAt: null,
+      };
+      const record = {
+        siteId: body.id,
+        ...body,
+        ...metadata,
+      } as unknown as ServerRecord;
+      this.rows.set(body.id, {entity, record});
+      this.user.siteIds = this.listRecords('site').map(site => site.id);
+    }
+    return this.getRecord(body.id) as ServerRecords[E];
+  }
+
+  updateRecord(id: string, changes: object): ServerRecord {
+    return Object.assign(this.getRecord(id), changes, {
+      version: ++this.version,
+    });
+  }
+}

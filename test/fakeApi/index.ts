@@ -1,0 +1,10 @@
+import type {Api} from '../../src/api/Api';
+import {createFakeAccountApi} from './accountApi';
+import type {FakeServer} from './FakeServer';
+import {createFakeSyncApi} from './syncApi';
+
+export {FakeServer} from './FakeServer';
+
+export function createFakeApi(server: FakeServer): Api {
+  return {...createFakeAccountApi(server), ...createFakeSyncApi(server)};
+}
