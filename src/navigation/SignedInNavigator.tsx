@@ -1,15 +1,36 @@
 import {createNativeStackNavigator} from '@react-navigation/native-stack';
-import type {ReactElement} from 'react';
+import type {ComponentType, ReactElement} from 'react';
 import {ScreenLayout} from '../components/ui';
 import type {User} from '../domain/records';
 import {useOpenSession} from '../hooks/useOpenSession';
 import {SessionContext, UserContext} from '../hooks/useSession';
-import {CaptureScreen} from '../screens/capture/CaptureScreen';
-import {PointDetailScreen} from '../screens/point/PointDetailScreen';
+import {ACCOUNT_SCREENS} from './groups/account';
+import {ACTION_SCREENS} from './groups/action';
+import {ANALYSIS_SCREENS} from './groups/analysis';
+import {ASSET_SCREENS} from './groups/asset';
+import {ATTENTION_SCREENS} from './groups/attention';
+import {ENTRY_SCREENS} from './groups/entry';
+import {ROUTE_SCREENS} from './groups/route';
+import {SETTINGS_SCREENS} from './groups/settings';
+import {SYNC_SCREENS} from './groups/sync';
+import {TRANSFER_SCREENS} from './groups/transfer';
 import {TabNavigator} from './TabNavigator';
 import type {RootStackParamList} from './types';
 
 const Stack = createNativeStackNavigator<RootStackParamList>();
+
+const SCREENS = Object.entries({
+  ...ACCOUNT_SCREENS,
+  ...ACTION_SCREENS,
+  ...ANALYSIS_SCREENS,
+  ...ASSET_SCREENS,
+  ...ATTENTION_SCREENS,
+  ...ENTRY_SCREENS,
+  ...ROUTE_SCREENS,
+  ...SETTINGS_SCREENS,
+  ...SYNC_SCREENS,
+  ...TRANSFER_SCREENS,
+}) as [keyof RootStackParamList, ComponentType][];
 
 export function SignedInNavigator({
   serverUrl,
@@ -27,8 +48,9 @@ export function SignedInNavigator({
       <UserContext value={user}>
         <Stack.Navigator screenOptions={{headerShown: false}}>
           <Stack.Screen name="Tabs" component={TabNavigator} />
-          <Stack.Screen name="PointDetail" component={PointDetailScreen} />
-          <Stack.Screen name="Capture" component={CaptureScreen} />
+          {SCREENS.map(([name, component]) => (
+            <Stack.Screen key={name} name={name} component={component} />
+          ))}
         </Stack.Navigator>
       </UserContext>
     </SessionContext>

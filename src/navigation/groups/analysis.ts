@@ -1,0 +1,11 @@
+import {PointDetailScreen} from '../../screens/point/PointDetailScreen';
+import type {ScreenGroup} from '../types';
+
+export type AnalysisParams = {
+  PointDetail: {pointId: string};
+  ReadingDetail: {readingId: string};
+};
+
+export const ANALYSIS_SCREENS: ScreenGroup<AnalysisParams> = {
+  PointDetail: PointDetailScreen,
+};

@@ -1,0 +1,7 @@
+import type {ScreenGroup} from '../types';
+
+export type AttentionParams = {
+  Attention: undefined;
+};
+
+export const ATTENTION_SCREENS: ScreenGroup<AttentionParams> = {};

@@ -1,0 +1,7 @@
+import type {ScreenGroup} from '../types';
+
+export type SyncParams = {
+  Sync: undefined;
+};
+
+export const SYNC_SCREENS: ScreenGroup<SyncParams> = {};
