@@ -3,7 +3,7 @@ import type {ReactElement} from 'react';
 import {View} from 'react-native';
 import {getReadingStatus, type Limits} from '../../domain/status';
 import {createThemedStyles, RADII, useTheme} from '../../theme';
-import {STATUS_LINE_COLORS} from './TrendChart';
+import {STATUS_LINE_COLORS} from './statusColors';
 
 const END_MARGIN_SHARE = 0.4;
 const KNOB_SIZE = 18;

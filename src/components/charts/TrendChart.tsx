@@ -8,16 +8,10 @@ import {useTheme} from '../../theme';
 import {createValueAxis} from './axes';
 import {ChartFrame, ChartText} from './ChartFrame';
 import {createLinePath} from './paths';
+import {STATUS_LINE_COLORS} from './statusColors';
 
 const DAY_MS = 86_400_000;
 const LIMIT_NAMES = ['alarm', 'warn', 'lowWarn', 'lowAlarm'] as const;
-
-export const STATUS_LINE_COLORS = {
-  ok: 'brand',
-  noData: 'brand',
-  warning: 'warningLine',
-  alarm: 'alarm',
-} as const;
 
 export interface TrendSample {
   timeMs: number;

@@ -1,4 +1,5 @@
 import {PointDetailScreen} from '../../screens/point/PointDetailScreen';
+import {ReadingDetailScreen} from '../../screens/point/ReadingDetailScreen';
 import type {ScreenGroup} from '../types';
 
 export type AnalysisParams = {
@@ -8,4 +9,5 @@ export type AnalysisParams = {
 
 export const ANALYSIS_SCREENS: ScreenGroup<AnalysisParams> = {
   PointDetail: PointDetailScreen,
+  ReadingDetail: ReadingDetailScreen,
 };
