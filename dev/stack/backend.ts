@@ -31,7 +31,7 @@ export interface Backend {
 
 const TRUNNION = getServerExecutable('trunnion');
 
-/** Migrates the database, then starts the mail sink and the API on loopback. */
+/** Migrates the database, then starts the mail sink, the API and the Celery worker on loopback. */
 export async function startBackend(options: BackendOptions): Promise<Backend> {
   if (!existsSync(TRUNNION)) {
     throw new SetupError(
@@ -54,6 +54,11 @@ export async function startBackend(options: BackendOptions): Promise<Backend> {
     ['serve', `--port=${port}`, `--workers=${workerCount}`],
     env,
   );
+  const stopWorker = startProcess(TRUNNION, ['worker', '--concurrency=1'], {
+    ...env,
+    // In a development container the user is root.
+    PYTHONWARNINGS: "ignore:You're running the worker with superuser",
+  });
   await waitForUrl(`${apiUrl}/health`);
   return {
     apiUrl,
@@ -61,7 +66,7 @@ export async function startBackend(options: BackendOptions): Promise<Backend> {
     env,
     mails: mailSink.mails,
     async stop() {
-      await stopApi();
+      await Promise.all([stopApi(), stopWorker()]);
       await mailSink.stop();
     },
   };

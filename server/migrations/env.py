@@ -17,9 +17,19 @@ def render_item(kind: str, item: Any, autogen_context: AutogenContext) -> str | 
     return False
 
 
+def include_name(name: str | None, kind: str, parent_names: Any) -> bool:
+    """Skip the tables that Celery's PostgreSQL transport creates."""
+    return not (kind == "table" and name in {"kombu_queue", "kombu_message"})
+
+
 engine = create_engine(DatabaseSettings().sqlalchemy_url)
 with engine.connect() as connection:
-    context.configure(connection=connection, target_metadata=Base.metadata, render_item=render_item)
+    context.configure(
+        connection=connection,
+        target_metadata=Base.metadata,
+        render_item=render_item,
+        include_name=include_name,
+    )
     with context.begin_transaction():
         context.run_migrations()
 engine.dispose()

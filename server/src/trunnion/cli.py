@@ -16,6 +16,7 @@ from trunnion.database import create_database_engine
 from trunnion.settings import DatabaseSettings
 from trunnion.users.schemas import Role
 from trunnion.users.service import create_user
+from trunnion.worker import run_worker
 
 ALEMBIC_CONFIG_PATH = Path(__file__).parents[2] / "alembic.ini"
 
@@ -56,6 +57,15 @@ def serve(host: str = "127.0.0.1", port: int = 8000, workers: int = 1) -> None:
         workers=workers,
         access_log=False,
     )
+
+
+@app.command()
+def worker(
+    concurrency: int = 2,
+    beat: Annotated[bool, typer.Option(help="Also schedule the periodic tasks.")] = True,
+) -> None:
+    """Run background tasks: mail, imports and exports."""
+    run_worker(concurrency, has_scheduler=beat)
 
 
 @app.command()

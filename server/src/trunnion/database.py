@@ -1,6 +1,7 @@
 """The declarative base, the engine and the per-request transaction."""
 
 from collections.abc import AsyncIterator
+from contextlib import asynccontextmanager
 from datetime import datetime
 from typing import Annotated, Any, ClassVar
 from uuid import UUID
@@ -9,7 +10,12 @@ from fastapi import Depends, Request
 from pydantic import TypeAdapter
 from sqlalchemy import ARRAY, DateTime, Dialect, MetaData, Text, TypeDecorator, Uuid
 from sqlalchemy.dialects.postgresql import JSONB
-from sqlalchemy.ext.asyncio import AsyncEngine, AsyncSession, create_async_engine
+from sqlalchemy.ext.asyncio import (
+    AsyncEngine,
+    AsyncSession,
+    async_sessionmaker,
+    create_async_engine,
+)
 from sqlalchemy.orm import DeclarativeBase
 
 from trunnion.settings import DatabaseSettings
@@ -51,6 +57,18 @@ class ValidatedJson(TypeDecorator[Any]):
 
 def create_database_engine(settings: DatabaseSettings) -> AsyncEngine:
     return create_async_engine(settings.sqlalchemy_url, pool_pre_ping=True, hide_parameters=True)
+
+
+@asynccontextmanager
+async def open_session_factory(
+    settings: DatabaseSettings,
+) -> AsyncIterator[async_sessionmaker[AsyncSession]]:
+    """Yield a session factory whose connections belong to the running event loop."""
+    engine = create_database_engine(settings)
+    try:
+        yield async_sessionmaker(engine, expire_on_commit=False)
+    finally:
+        await engine.dispose()
 
 
 async def open_transaction(request: Request) -> AsyncIterator[AsyncSession]:
