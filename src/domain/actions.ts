@@ -1,0 +1,73 @@
+import {format} from 'date-fns/format';
+import orderBy from 'lodash/orderBy';
+import type {Action, Finding, Status} from './records';
+
+export type Priority = Action['priority'];
+export type ActionStatus = Action['status'];
+
+/** The server enforces the same value. */
+export const MAX_EVIDENCE_COUNT = 10;
+
+/** In ascending order of urgency. */
+export const PRIORITIES: Priority[] = ['low', 'medium', 'high', 'urgent'];
+export const ACTION_STATUSES: ActionStatus[] = [
+  'open',
+  'in_progress',
+  'closed',
+];
+
+const PRIORITY_BY_STATUS: Record<Status, Priority> = {
+  ok: 'medium',
+  warning: 'medium',
+  alarm: 'high',
+};
+
+const PRIORITY_BY_BEARING_STAGE: Record<number, Priority> = {
+  2: 'medium',
+  3: 'high',
+  4: 'urgent',
+};
+
+/** A bearing's stage sets the priority, one level higher in alarm. Otherwise `status` does. */
+export function suggestPriority(
+  status: Status,
+  finding: Pick<Finding, 'stage'> | null,
+): Priority {
+  if (!finding?.stage) {
+    return PRIORITY_BY_STATUS[status];
+  }
+  const stageIndex = PRIORITIES.indexOf(
+    PRIORITY_BY_BEARING_STAGE[finding.stage],
+  );
+  return PRIORITIES[stageIndex + Number(status === 'alarm')] ?? 'urgent';
+}
+
+/** Returns the local calendar day of `date` in the format of `dueDate`. */
+export function toDueDate(date: Date): string {
+  return format(date, 'yyyy-MM-dd');
+}
+
+export function isOverdue(
+  {status, dueDate}: Pick<Action, 'status' | 'dueDate'>,
+  currentTime: Date,
+): boolean {
+  return (
+    status !== 'closed' && dueDate !== null && dueDate < toDueDate(currentTime)
+  );
+}
+
+/** Sorts by priority, then due date, then age. Closed actions follow, the latest first. */
+export function sortActions<
+  T extends Pick<Action, 'priority' | 'dueDate' | 'createdAt' | 'closedAt'>,
+>(actions: T[]): T[] {
+  return orderBy(
+    actions,
+    [
+      action => action.closedAt,
+      action => PRIORITIES.indexOf(action.priority),
+      action => action.dueDate,
+      action => action.createdAt,
+    ],
+    ['desc', 'desc', 'asc', 'asc'],
+  );
+}
