@@ -23,3 +23,5 @@ export type Permission = keyof typeof MINIMUM_ROLES;
 export function hasPermission(role: Role, permission: Permission): boolean {
   return ROLE_RANKS[role] >= ROLE_RANKS[MINIMUM_ROLES[permission]];
 }
+
+export class PermissionError extends Error {}

@@ -1,12 +1,16 @@
 import type {TFunction} from 'i18next';
 import {useTranslation} from 'react-i18next';
 import {ApiError} from '../api/ApiError';
+import {PermissionError} from '../domain/roles';
 
 const STORAGE_FULL_PATTERN =
   /ENOSPC|no space left|disk is full|out of space|enough space/i;
 
 function getErrorMessage(error: unknown, t: TFunction): string {
   const message = error instanceof Error ? error.message : String(error);
+  if (error instanceof PermissionError) {
+    return t('errors.forbidden');
+  }
   if (!(error instanceof ApiError)) {
     return STORAGE_FULL_PATTERN.test(message)
       ? t('errors.storageFull')

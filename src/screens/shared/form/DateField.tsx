@@ -17,6 +17,7 @@ interface Props extends FieldFrameProps {
   value: Date | null;
   onChange: (value: Date) => void;
   onClear?: () => void;
+  placeholder?: string;
   minimumDate?: Date;
   maximumDate?: Date;
 }
