@@ -7,7 +7,10 @@ export const CONDITIONS = [1, 2, 3, 4, 5] as const;
 export type Condition = (typeof CONDITIONS)[number];
 
 export const TEMPERATURE_RANGE: NumberRange = {min: -273.15, max: 3000};
-export const NON_NEGATIVE_RANGE: NumberRange = {min: 0, max: QUANTITY_RANGE.max};
+export const NON_NEGATIVE_RANGE: NumberRange = {
+  min: 0,
+  max: QUANTITY_RANGE.max,
+};
 
 const FAILED_CONDITION = 5;
 
@@ -48,16 +51,36 @@ export function parseIsoCode(text: string): string | null {
 }
 
 function selectTechniqueValues(technique: Technique, values: ManualValues) {
-  const {value, referenceTemperature, passed, greaseGrams, viscosityCst, waterPpm} = values;
+  const {
+    value,
+    referenceTemperature,
+    passed,
+    greaseGrams,
+    viscosityCst,
+    waterPpm,
+  } = values;
   switch (technique) {
     case 'temperature':
       return {overall: value, referenceTemperature};
     case 'visual':
-      return {overall: passed ? values.condition : FAILED_CONDITION, passed, condition: values.condition};
+      return {
+        overall: passed ? values.condition : FAILED_CONDITION,
+        passed,
+        condition: values.condition,
+      };
     case 'lubrication':
-      return {overall: greaseGrams, greaseGrams, oilType: values.oilType.trim() || null};
+      return {
+        overall: greaseGrams,
+        greaseGrams,
+        oilType: values.oilType.trim() || null,
+      };
     case 'oil':
-      return {overall: waterPpm, waterPpm, viscosityCst, isoCode: parseIsoCode(values.isoCode)};
+      return {
+        overall: waterPpm,
+        waterPpm,
+        viscosityCst,
+        isoCode: parseIsoCode(values.isoCode),
+      };
     default:
       return {overall: value};
   }
@@ -69,10 +92,18 @@ export function getManualMeasurement(
   values: ManualValues,
 ): {overall: number | null; fields: ReadingFields} {
   const {overall, ...fields} = selectTechniqueValues(technique, values);
-  return {overall, fields: omitBy({...fields, notes: values.notes.trim() || null}, isNil)};
+  return {
+    overall,
+    fields: omitBy({...fields, notes: values.notes.trim() || null}, isNil),
+  };
 }
 
 /** False for a lubrication or oil entry whose optional values are all empty. */
-export function hasMeasurement(technique: Technique, values: ManualValues): boolean {
-  return Object.values(selectTechniqueValues(technique, values)).some(value => value !== null);
+export function hasMeasurement(
+  technique: Technique,
+  values: ManualValues,
+): boolean {
+  return Object.values(selectTechniqueValues(technique, values)).some(
+    value => value !== null,
+  );
 }

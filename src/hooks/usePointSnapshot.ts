@@ -7,6 +7,8 @@ function loadPointContext({database}: Session, pointId: string) {
 }
 
 /** Reads the point once, so that its deletion on another phone cannot discard a measurement. */
-export function usePointSnapshot(pointId: string): AsyncResult<PointContext | null> {
+export function usePointSnapshot(
+  pointId: string,
+): AsyncResult<PointContext | null> {
   return useSessionLoad(loadPointContext, pointId);
 }

@@ -12,7 +12,9 @@ async function openPlant() {
 }
 
 function saveReading({session, point}, overrides = {}) {
-  return session.commit(writer => writer.create('reading', buildPointReading(point, overrides)));
+  return session.commit(writer =>
+    writer.create('reading', buildPointReading(point, overrides)),
+  );
 }
 
 it('never uploads a reading that was deleted offline', async () => {
@@ -32,9 +34,15 @@ it('keeps a synced reading that a technician tries to delete', async () => {
   const reading = await saveReading(plant);
   await plant.session.syncLoop.requestSync();
 
-  await expect(deleteReading(plant.session, reading.id, false)).rejects.toThrow('only an admin');
+  await expect(deleteReading(plant.session, reading.id, false)).rejects.toThrow(
+    'only an admin',
+  );
 
-  expect(await plant.session.database.read(connection => listPointReadings(connection, plant.point.id))).toHaveLength(1);
+  expect(
+    await plant.session.database.read(connection =>
+      listPointReadings(connection, plant.point.id),
+    ),
+  ).toHaveLength(1);
 });
 
 it('deletes a synced reading on the server for an admin', async () => {
@@ -55,6 +63,8 @@ it('restores the alarm when the later reading of a stopped machine is excluded',
 
   await setReadingExclusion(plant.session, stopped.id, 'machine_stopped');
 
-  const tree = await plant.session.database.read(connection => getSiteTree(connection, plant.site.id));
+  const tree = await plant.session.database.read(connection =>
+    getSiteTree(connection, plant.site.id),
+  );
   expect(tree.status).toBe('alarm');
 });

@@ -10,15 +10,23 @@ export function setReadingExclusion(
   readingId: string,
   exclusionReason: Reading['exclusionReason'],
 ): Promise<void> {
-  return session.commit(writer => writer.update('reading', readingId, {exclusionReason}));
+  return session.commit(writer =>
+    writer.update('reading', readingId, {exclusionReason}),
+  );
 }
 
 /** Throws if the reading has synced and `canDeleteSynced` is false. */
-export function deleteReading(session: Session, readingId: string, canDeleteSynced: boolean): Promise<void> {
+export function deleteReading(
+  session: Session,
+  readingId: string,
+  canDeleteSynced: boolean,
+): Promise<void> {
   return session.commit(async writer => {
     const {version} = await getRecord(writer.connection, 'reading', readingId);
     if (version > 0 && !canDeleteSynced) {
-      throw new PermissionError(`reading ${readingId} has synced, so only an admin can delete it`);
+      throw new PermissionError(
+        `reading ${readingId} has synced, so only an admin can delete it`,
+      );
     }
     await deleteOrWithdrawRecord(writer, 'reading', readingId, canDeleteSynced);
   });

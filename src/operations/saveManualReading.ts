@@ -21,12 +21,22 @@ export async function saveManualReading(
   entry: ManualEntry,
 ): Promise<Reading> {
   const {overall, fields} = getManualMeasurement(point.technique, entry);
-  const photoKey = entry.photo && (await createMediaFile(session, point.siteId, 'photo', entry.photo));
+  const photoKey =
+    entry.photo &&
+    (await createMediaFile(session, point.siteId, 'photo', entry.photo));
   // A value that was edited after reading it is no longer the sensor's.
-  const sensorId = entry.probe?.value === overall ? entry.probe.name.slice(0, MAX_LENGTHS.name).trim() || null : null;
+  const sensorId =
+    entry.probe?.value === overall
+      ? entry.probe.name.slice(0, MAX_LENGTHS.name).trim() || null
+      : null;
   return session.commit(writer => {
     const takenAt = entry.takenAt?.toISOString() ?? writer.timestamp;
-    const reading = buildReading(point, {id: createUuid(), takenAt, overall, routeRunId});
+    const reading = buildReading(point, {
+      id: createUuid(),
+      takenAt,
+      overall,
+      routeRunId,
+    });
     return writer.create('reading', {...reading, fields, photoKey, sensorId});
   });
 }

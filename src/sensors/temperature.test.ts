@@ -9,9 +9,13 @@ it.each([
 });
 
 it('refuses a value of one byte', () => {
-  expect(() => decodeTemperature(Uint8Array.of(1))).toThrow('has 1 bytes, expected 2');
+  expect(() => decodeTemperature(Uint8Array.of(1))).toThrow(
+    'has 1 bytes, expected 2',
+  );
 });
 
 it('refuses a value below absolute zero', () => {
-  expect(() => decodeTemperature(Uint8Array.of(1, 0x80))).toThrow('below absolute zero');
+  expect(() => decodeTemperature(Uint8Array.of(1, 0x80))).toThrow(
+    'below absolute zero',
+  );
 });

@@ -3,11 +3,18 @@ import {useTranslation} from 'react-i18next';
 import {Surface} from '../../components/ui';
 import type {PointContext} from '../../database/tree';
 import {MAX_LENGTHS} from '../../domain/fieldLimits';
-import {EMPTY_MANUAL_VALUES, hasMeasurement, parseIsoCode} from '../../domain/manualReading';
+import {
+  EMPTY_MANUAL_VALUES,
+  hasMeasurement,
+  parseIsoCode,
+} from '../../domain/manualReading';
 import type {Reading} from '../../domain/records';
 import {useSession} from '../../hooks/useSession';
 import {joinParts} from '../../i18n/format';
-import {saveManualReading, type ManualEntry} from '../../operations/saveManualReading';
+import {
+  saveManualReading,
+  type ManualEntry,
+} from '../../operations/saveManualReading';
 import {FormTextField} from '../shared/form/fields';
 import {FormScreen} from '../shared/form/FormScreen';
 import {EntryStatus} from './components/EntryStatus';
@@ -16,7 +23,12 @@ import {PointFacts} from './components/PointFacts';
 import {TakenAtField} from './components/TakenAtField';
 import {TechniqueFields} from './components/TechniqueFields';
 
-const EMPTY_ENTRY: ManualEntry = {...EMPTY_MANUAL_VALUES, takenAt: null, photo: null, probe: null};
+const EMPTY_ENTRY: ManualEntry = {
+  ...EMPTY_MANUAL_VALUES,
+  takenAt: null,
+  photo: null,
+  probe: null,
+};
 
 interface Props {
   pointContext: PointContext;
@@ -28,7 +40,12 @@ interface Props {
 }
 
 /** The whole entry screen of any technique but vibration. */
-export function ManualEntryForm({pointContext: {point, asset}, routeRunId, subtitle, ...props}: Props): ReactElement {
+export function ManualEntryForm({
+  pointContext: {point, asset},
+  routeRunId,
+  subtitle,
+  ...props
+}: Props): ReactElement {
   const {t} = useTranslation();
   const session = useSession();
   const {technique} = point;
@@ -37,8 +54,14 @@ export function ManualEntryForm({pointContext: {point, asset}, routeRunId, subti
     if (entry.isoCode.trim() !== '' && parseIsoCode(entry.isoCode) === null) {
       return {isoCode: t('entry.isoCodeInvalid')};
     }
-    if ((technique === 'oil' || technique === 'lubrication') && !hasMeasurement(technique, entry)) {
-      return {[technique === 'oil' ? 'waterPpm' : 'greaseGrams']: t('entry.valueMissing')};
+    if (
+      (technique === 'oil' || technique === 'lubrication') &&
+      !hasMeasurement(technique, entry)
+    ) {
+      return {
+        [technique === 'oil' ? 'waterPpm' : 'greaseGrams']:
+          t('entry.valueMissing'),
+      };
     }
   }
 
@@ -46,7 +69,9 @@ export function ManualEntryForm({pointContext: {point, asset}, routeRunId, subti
     <FormScreen
       key={point.id}
       title={point.name}
-      subtitle={subtitle ?? joinParts([asset.name, t(`common.technique.${technique}`)])}
+      subtitle={
+        subtitle ?? joinParts([asset.name, t(`common.technique.${technique}`)])
+      }
       initialValues={EMPTY_ENTRY}
       validate={validateEntry}
       onSubmit={entry => saveManualReading(session, point, routeRunId, entry)}
@@ -57,8 +82,18 @@ export function ManualEntryForm({pointContext: {point, asset}, routeRunId, subti
         <EntryStatus point={point} />
       </Surface>
       <Surface>
-        <FormTextField isOptional multiline name="notes" label={t('entry.notes')} maxLength={MAX_LENGTHS.longText} />
-        <PhotoField label={t(technique === 'temperature' ? 'entry.thermalImage' : 'entry.photo')} />
+        <FormTextField
+          isOptional
+          multiline
+          name="notes"
+          label={t('entry.notes')}
+          maxLength={MAX_LENGTHS.longText}
+        />
+        <PhotoField
+          label={t(
+            technique === 'temperature' ? 'entry.thermalImage' : 'entry.photo',
+          )}
+        />
         <TakenAtField />
       </Surface>
     </FormScreen>

@@ -6,7 +6,10 @@ import type {RootScreenProps} from '../../navigation/types';
 import {RecordScreen} from '../shared/RecordScreen';
 import {ManualEntryForm} from './ManualEntryForm';
 
-export function ManualEntryScreen({route, navigation}: RootScreenProps<'ManualEntry'>): ReactElement {
+export function ManualEntryScreen({
+  route,
+  navigation,
+}: RootScreenProps<'ManualEntry'>): ReactElement {
   const {t} = useTranslation();
   const showSnackbar = useSnackbar();
   const result = usePointSnapshot(route.params.pointId);
@@ -17,8 +20,17 @@ export function ManualEntryScreen({route, navigation}: RootScreenProps<'ManualEn
   }
 
   return (
-    <RecordScreen result={result} missingTitle={t('point.missing')} missingMessage={t('point.missingHint')}>
-      {pointContext => <ManualEntryForm pointContext={pointContext} routeRunId={null} onSaved={handleSaved} />}
+    <RecordScreen
+      result={result}
+      missingTitle={t('point.missing')}
+      missingMessage={t('point.missingHint')}>
+      {pointContext => (
+        <ManualEntryForm
+          pointContext={pointContext}
+          routeRunId={null}
+          onSaved={handleSaved}
+        />
+      )}
     </RecordScreen>
   );
 }

@@ -6,7 +6,18 @@ import Plus from 'lucide-react-native/icons/plus';
 import SearchX from 'lucide-react-native/icons/search-x';
 import {useState, type ReactElement} from 'react';
 import {useTranslation} from 'react-i18next';
-import {AppBar, Divider, EmptyPlaceholder, getAssetIcon, Icon, ListGroupSegment, ListRow, ScreenLayout, SearchField, useContentStyle} from '../../components/ui';
+import {
+  AppBar,
+  Divider,
+  EmptyPlaceholder,
+  getAssetIcon,
+  Icon,
+  ListGroupSegment,
+  ListRow,
+  ScreenLayout,
+  SearchField,
+  useContentStyle,
+} from '../../components/ui';
 import {getSiteTree} from '../../database/tree';
 import {createSearchMatcher} from '../../domain/search';
 import type {TreeNode} from '../../domain/tree';
@@ -26,13 +37,19 @@ function AssetPoints({asset}: {asset: TreeNode}) {
     <>
       <Divider />
       {asset.points.map(treePoint => (
-        <PointRow key={treePoint.point.id} treePoint={treePoint} onPress={() => startMeasurement(treePoint.point)} />
+        <PointRow
+          key={treePoint.point.id}
+          treePoint={treePoint}
+          onPress={() => startMeasurement(treePoint.point)}
+        />
       ))}
       <ListRow
         icon={Plus}
         title={t('entry.offRoute.newPoint')}
         titleColor="brand"
-        onPress={() => navigation.navigate('AdHocPoint', {assetId: asset.node.id})}
+        onPress={() =>
+          navigation.navigate('AdHocPoint', {assetId: asset.node.id})
+        }
       />
     </>
   );
@@ -47,13 +64,19 @@ function AssetList({siteId, appBar}: {siteId: string; appBar: ReactElement}) {
   if (!result.data?.assets.length) {
     return (
       <ScreenLayout header={appBar}>
-        <AsyncContent result={result}>{() => <NoAssetsPlaceholder />}</AsyncContent>
+        <AsyncContent result={result}>
+          {() => <NoAssetsPlaceholder />}
+        </AsyncContent>
       </ScreenLayout>
     );
   }
   const matchesQuery = createSearchMatcher(query);
   const assets = result.data.assets.filter(({node, points}) =>
-    matchesQuery([node.name, node.tagCode, ...points.map(({point}) => point.name)]),
+    matchesQuery([
+      node.name,
+      node.tagCode,
+      ...points.map(({point}) => point.name),
+    ]),
   );
   return (
     <ScreenLayout
@@ -61,7 +84,11 @@ function AssetList({siteId, appBar}: {siteId: string; appBar: ReactElement}) {
       header={
         <>
           {appBar}
-          <SearchField placeholder={t('tree.search')} value={query} onChange={setQuery} />
+          <SearchField
+            placeholder={t('tree.search')}
+            value={query}
+            onChange={setQuery}
+          />
         </>
       }>
       <FlashList
@@ -70,7 +97,14 @@ function AssetList({siteId, appBar}: {siteId: string; appBar: ReactElement}) {
         keyboardShouldPersistTaps="handled"
         maintainVisibleContentPosition={{disabled: true}}
         contentContainerStyle={contentStyle}
-        ListEmptyComponent={<EmptyPlaceholder icon={SearchX} tone="neutral" title={t('common.noMatch')} message={t('common.noMatchHint')} />}
+        ListEmptyComponent={
+          <EmptyPlaceholder
+            icon={SearchX}
+            tone="neutral"
+            title={t('common.noMatch')}
+            message={t('common.noMatchHint')}
+          />
+        }
         renderItem={({item: asset}) => {
           const {id, name, tagCode} = asset.node;
           const isOpen = id === openAssetId;
@@ -80,8 +114,16 @@ function AssetList({siteId, appBar}: {siteId: string; appBar: ReactElement}) {
                 aria-expanded={isOpen}
                 icon={getAssetIcon(asset.node)}
                 title={name}
-                subtitle={joinParts([tagCode, t('common.pointCount', {count: asset.pointCount})])}
-                trailing={<Icon icon={isOpen ? ChevronUp : ChevronDown} color="textSecondary" />}
+                subtitle={joinParts([
+                  tagCode,
+                  t('common.pointCount', {count: asset.pointCount}),
+                ])}
+                trailing={
+                  <Icon
+                    icon={isOpen ? ChevronUp : ChevronDown}
+                    color="textSecondary"
+                  />
+                }
                 onPress={() => setOpenAssetId(isOpen ? null : id)}
               />
               {isOpen && <AssetPoints asset={asset} />}
@@ -96,6 +138,16 @@ function AssetList({siteId, appBar}: {siteId: string; appBar: ReactElement}) {
 export function OffRouteScreen(): ReactElement {
   const {t} = useTranslation();
   const navigation = useNavigation();
-  const appBar = <AppBar title={t('entry.offRoute.title')} subtitle={t('entry.offRoute.hint')} onBack={navigation.goBack} />;
-  return <SiteScreen header={appBar}>{site => <AssetList siteId={site.id} appBar={appBar} />}</SiteScreen>;
+  const appBar = (
+    <AppBar
+      title={t('entry.offRoute.title')}
+      subtitle={t('entry.offRoute.hint')}
+      onBack={navigation.goBack}
+    />
+  );
+  return (
+    <SiteScreen header={appBar}>
+      {site => <AssetList siteId={site.id} appBar={appBar} />}
+    </SiteScreen>
+  );
 }

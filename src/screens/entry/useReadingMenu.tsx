@@ -3,13 +3,22 @@ import EyeOff from 'lucide-react-native/icons/eye-off';
 import Trash from 'lucide-react-native/icons/trash-2';
 import {useState, type ReactNode} from 'react';
 import {useTranslation} from 'react-i18next';
-import {OptionSheet, useConfirmation, useSnackbar, type MenuItem} from '../../components/ui';
+import {
+  OptionSheet,
+  useConfirmation,
+  useSnackbar,
+  type MenuItem,
+} from '../../components/ui';
 import type {Reading} from '../../domain/records';
 import {usePermission, useSession} from '../../hooks/useSession';
 import {deleteReading, setReadingExclusion} from '../../operations/editReading';
 import {useOperation} from '../shared/useOperation';
 
-const EXCLUSION_REASONS = ['machine_stopped', 'wrong_point', 'bad_data'] as const;
+const EXCLUSION_REASONS = [
+  'machine_stopped',
+  'wrong_point',
+  'bad_data',
+] as const;
 
 export interface ReadingMenu {
   /** Exclude or include, and delete, as far as the user may. */
@@ -18,7 +27,10 @@ export interface ReadingMenu {
   sheet: ReactNode;
 }
 
-export function useReadingMenu(reading: Reading | null | undefined, onDeleted?: () => void): ReadingMenu {
+export function useReadingMenu(
+  reading: Reading | null | undefined,
+  onDeleted?: () => void,
+): ReadingMenu {
   const {t} = useTranslation();
   const session = useSession();
   const canExcludeAny = usePermission('excludeAnyReading');
@@ -58,7 +70,11 @@ export function useReadingMenu(reading: Reading | null | undefined, onDeleted?: 
   if (isOwn || canExcludeAny) {
     items.push(
       reading.exclusionReason
-        ? {label: t('entry.menu.include'), icon: Eye, onPress: () => changeExclusion(null)}
+        ? {
+            label: t('entry.menu.include'),
+            icon: Eye,
+            onPress: () => changeExclusion(null),
+          }
         : {
             label: t('entry.menu.exclude'),
             description: t('entry.menu.excludeHint'),
@@ -68,12 +84,20 @@ export function useReadingMenu(reading: Reading | null | undefined, onDeleted?: 
     );
   }
   if (canDeleteSynced || (isOwn && reading.version === 0)) {
-    items.push({label: t('entry.menu.delete'), icon: Trash, isDestructive: true, onPress: () => run(confirmDeletion)});
+    items.push({
+      label: t('entry.menu.delete'),
+      icon: Trash,
+      isDestructive: true,
+      onPress: () => run(confirmDeletion),
+    });
   }
   const sheet = isChoosingReason && (
     <OptionSheet
       title={t('entry.menu.reasonTitle')}
-      options={EXCLUSION_REASONS.map(value => ({value, label: t(`entry.exclusionReason.${value}`)}))}
+      options={EXCLUSION_REASONS.map(value => ({
+        value,
+        label: t(`entry.exclusionReason.${value}`),
+      }))}
       value={null}
       onChange={changeExclusion}
       onClose={() => setIsChoosingReason(false)}

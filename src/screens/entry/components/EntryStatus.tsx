@@ -11,8 +11,15 @@ import type {ManualEntry} from '../../../operations/saveManualReading';
 export function EntryStatus({point}: {point: Point}): ReactElement | null {
   const {t} = useTranslation();
   const {values} = useFormState<ManualEntry>({subscription: {values: true}});
-  const {overall} = getManualMeasurement(point.technique, values as ManualEntry);
-  if (overall === null || Number.isNaN(overall) || (point.technique === 'visual' && values?.passed === null)) {
+  const {overall} = getManualMeasurement(
+    point.technique,
+    values as ManualEntry,
+  );
+  if (
+    overall === null ||
+    Number.isNaN(overall) ||
+    (point.technique === 'visual' && values?.passed === null)
+  ) {
     return null;
   }
   return (
@@ -24,4 +31,3 @@ export function EntryStatus({point}: {point: Point}): ReactElement | null {
     </Row>
   );
 }
-

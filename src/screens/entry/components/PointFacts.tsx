@@ -1,7 +1,14 @@
 import MapPin from 'lucide-react-native/icons/map-pin';
 import type {ReactElement} from 'react';
 import {useTranslation} from 'react-i18next';
-import {AppText, Column, DetailGrid, Icon, Row, Surface} from '../../../components/ui';
+import {
+  AppText,
+  Column,
+  DetailGrid,
+  Icon,
+  Row,
+  Surface,
+} from '../../../components/ui';
 import {listCountedReadings} from '../../../database/readings';
 import type {Point} from '../../../domain/records';
 import {useLiveQuery} from '../../../hooks/useLiveQuery';
@@ -18,14 +25,22 @@ export function PointFacts({point}: {point: Point}): ReactElement {
   const previous = useLiveQuery(listCountedReadings, point.id, 1).data?.[0];
   const limitDetails = LIMIT_NAMES.map(name => {
     const limit = point[name];
-    return limit !== null && {label: t(`common.limit.${name}`), value: `${formatValue(limit, point)} ${getUnit(point).symbol}`.trim()};
+    return (
+      limit !== null && {
+        label: t(`common.limit.${name}`),
+        value: `${formatValue(limit, point)} ${getUnit(point).symbol}`.trim(),
+      }
+    );
   });
   return (
     <Surface>
       <DetailGrid
         details={[
           previous
-            ? {label: formatRelativeDay(previous.takenAt), value: formatReading(previous, point)}
+            ? {
+                label: formatRelativeDay(previous.takenAt),
+                value: formatReading(previous, point),
+              }
             : {label: t('entry.previous'), value: t('common.status.noData')},
           ...limitDetails,
         ]}

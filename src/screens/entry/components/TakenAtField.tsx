@@ -8,8 +8,11 @@ import {useBoundField} from '../../shared/form/fields';
 export function TakenAtField(): ReactElement {
   const {t} = useTranslation();
   const {clock} = useServices();
-  const isFuture = (date: Date | null) => date !== null && date > clock.getTime();
-  const {value, onChange} = useBoundField<Date | null>('takenAt', date => (isFuture(date) ? t('entry.futureTime') : undefined));
+  const isFuture = (date: Date | null) =>
+    date !== null && date > clock.getTime();
+  const {value, onChange} = useBoundField<Date | null>('takenAt', date =>
+    isFuture(date) ? t('entry.futureTime') : undefined,
+  );
   return (
     <>
       <DateField
@@ -22,7 +25,13 @@ export function TakenAtField(): ReactElement {
         onClear={() => onChange(null)}
       />
       {value && (
-        <DateField mode="time" label={t('entry.time')} error={isFuture(value) ? t('entry.futureTime') : undefined} value={value} onChange={onChange} />
+        <DateField
+          mode="time"
+          label={t('entry.time')}
+          error={isFuture(value) ? t('entry.futureTime') : undefined}
+          value={value}
+          onChange={onChange}
+        />
       )}
     </>
   );

@@ -4,7 +4,11 @@ import {useForm} from 'react-final-form';
 import {useTranslation} from 'react-i18next';
 import {Button} from '../../../components/ui';
 import {MAX_LENGTHS} from '../../../domain/fieldLimits';
-import {CONDITIONS, NON_NEGATIVE_RANGE, TEMPERATURE_RANGE} from '../../../domain/manualReading';
+import {
+  CONDITIONS,
+  NON_NEGATIVE_RANGE,
+  TEMPERATURE_RANGE,
+} from '../../../domain/manualReading';
 import type {Point, Technique} from '../../../domain/records';
 import {createPlainUnit} from '../../../domain/units';
 import {useMeasurementFormat} from '../../../hooks/useMeasurementFormat';
@@ -24,8 +28,18 @@ function TemperatureFields({point}: Props) {
   const [isReading, setIsReading] = useState(false);
   return (
     <>
-      <FormNumberField name="value" label={t('common.technique.temperature')} unit={unit} range={TEMPERATURE_RANGE} />
-      <Button variant="tinted" icon={Bluetooth} label={t('entry.readThermometer')} onPress={() => setIsReading(true)} />
+      <FormNumberField
+        name="value"
+        label={t('common.technique.temperature')}
+        unit={unit}
+        range={TEMPERATURE_RANGE}
+      />
+      <Button
+        variant="tinted"
+        icon={Bluetooth}
+        label={t('entry.readThermometer')}
+        onPress={() => setIsReading(true)}
+      />
       <FormNumberField
         isOptional
         name="referenceTemperature"
@@ -71,15 +85,32 @@ function VisualFields() {
 
 function ProcessFields({point}: Props) {
   const {t} = useTranslation();
-  return <FormNumberField name="value" label={t('entry.value')} unit={createPlainUnit(point.unit)} />;
+  return (
+    <FormNumberField
+      name="value"
+      label={t('entry.value')}
+      unit={createPlainUnit(point.unit)}
+    />
+  );
 }
 
 function LubricationFields() {
   const {t} = useTranslation();
   return (
     <>
-      <FormNumberField isOptional name="greaseGrams" label={t('entry.grease')} unit={createPlainUnit('g')} range={NON_NEGATIVE_RANGE} />
-      <FormTextField isOptional name="oilType" label={t('entry.oilType')} maxLength={MAX_LENGTHS.name} />
+      <FormNumberField
+        isOptional
+        name="greaseGrams"
+        label={t('entry.grease')}
+        unit={createPlainUnit('g')}
+        range={NON_NEGATIVE_RANGE}
+      />
+      <FormTextField
+        isOptional
+        name="oilType"
+        label={t('entry.oilType')}
+        maxLength={MAX_LENGTHS.name}
+      />
     </>
   );
 }
@@ -90,9 +121,28 @@ function OilFields({point}: Props) {
   const hasLimits = point.warn !== null || point.alarm !== null;
   return (
     <>
-      <FormNumberField isOptional={!hasLimits} name="waterPpm" label={t('entry.water')} unit={createPlainUnit('ppm')} range={NON_NEGATIVE_RANGE} />
-      <FormNumberField isOptional name="viscosityCst" label={t('entry.viscosity')} unit={createPlainUnit('cSt')} range={NON_NEGATIVE_RANGE} />
-      <FormTextField isOptional name="isoCode" label={t('entry.isoCode')} hint={t('entry.isoCodeHint')} autoCorrect={false} maxLength={MAX_LENGTHS.code} />
+      <FormNumberField
+        isOptional={!hasLimits}
+        name="waterPpm"
+        label={t('entry.water')}
+        unit={createPlainUnit('ppm')}
+        range={NON_NEGATIVE_RANGE}
+      />
+      <FormNumberField
+        isOptional
+        name="viscosityCst"
+        label={t('entry.viscosity')}
+        unit={createPlainUnit('cSt')}
+        range={NON_NEGATIVE_RANGE}
+      />
+      <FormTextField
+        isOptional
+        name="isoCode"
+        label={t('entry.isoCode')}
+        hint={t('entry.isoCodeHint')}
+        autoCorrect={false}
+        maxLength={MAX_LENGTHS.code}
+      />
     </>
   );
 }

@@ -1,10 +1,19 @@
 import {useState, type ReactElement} from 'react';
 import {useTranslation} from 'react-i18next';
-import {Banner, Column, ModalSheet, TextButton, type CloseSheet} from '../../../components/ui';
+import {
+  Banner,
+  Column,
+  ModalSheet,
+  TextButton,
+  type CloseSheet,
+} from '../../../components/ui';
 import {useBluetoothAccess} from '../../../hooks/useBluetoothAccess';
 import {useSensorScan} from '../../../hooks/useSensorScan';
 import {useServices} from '../../../hooks/useServices';
-import {updateSettings, type RememberedSensor} from '../../../redux/settings/slice';
+import {
+  updateSettings,
+  type RememberedSensor,
+} from '../../../redux/settings/slice';
 import {useAppDispatch, useAppSelector} from '../../../redux/store';
 import {SensorError} from '../../../sensors/SensorLink';
 import {decodeTemperature} from '../../../sensors/temperature';
@@ -24,15 +33,21 @@ export function ThermometerSheet({onRead, onClose}: Props): ReactElement {
   const dispatch = useAppDispatch();
   const access = useBluetoothAccess();
   const scan = useSensorScan('temperature', access === 'ready');
-  const lastThermometer = useAppSelector(state => state.settings.lastThermometer);
-  const [activeSensor, setActiveSensor] = useState<RememberedSensor | null>(null);
+  const lastThermometer = useAppSelector(
+    state => state.settings.lastThermometer,
+  );
+  const [activeSensor, setActiveSensor] = useState<RememberedSensor | null>(
+    null,
+  );
   const [problem, setProblem] = useState<Problem | null>(null);
 
   async function readSensor(sensor: RememberedSensor, closeSheet: CloseSheet) {
     setActiveSensor(sensor);
     setProblem(null);
     try {
-      const value = decodeTemperature(await sensorLink.readTemperature(sensor.deviceId));
+      const value = decodeTemperature(
+        await sensorLink.readTemperature(sensor.deviceId),
+      );
       if (value === null) {
         setProblem('unknownValue');
       } else {
@@ -40,7 +55,11 @@ export function ThermometerSheet({onRead, onClose}: Props): ReactElement {
         closeSheet(() => onRead({name: sensor.name, value}));
       }
     } catch (error) {
-      setProblem(error instanceof SensorError && error.code === 'protocol' ? 'unsupported' : 'disconnected');
+      setProblem(
+        error instanceof SensorError && error.code === 'protocol'
+          ? 'unsupported'
+          : 'disconnected',
+      );
     } finally {
       setActiveSensor(null);
     }
@@ -51,12 +70,21 @@ export function ThermometerSheet({onRead, onClose}: Props): ReactElement {
       {closeSheet =>
         access === 'ready' ? (
           <Column>
-            {activeSensor && <Banner title={t('entry.reading', {sensor: activeSensor.name})} />}
+            {activeSensor && (
+              <Banner title={t('entry.reading', {sensor: activeSensor.name})} />
+            )}
             {problem && (
-              <Banner tone="alarm" title={t(`entry.problem.${problem}.title`)} message={t(`entry.problem.${problem}.hint`)} />
+              <Banner
+                tone="alarm"
+                title={t(`entry.problem.${problem}.title`)}
+                message={t(`entry.problem.${problem}.hint`)}
+              />
             )}
             {scan.error && (
-              <Banner tone="alarm" title={t(`capture.error.${scan.error.code}.title`)} message={t(`capture.error.${scan.error.code}.hint`)}>
+              <Banner
+                tone="alarm"
+                title={t(`capture.error.${scan.error.code}.title`)}
+                message={t(`capture.error.${scan.error.code}.hint`)}>
                 <TextButton label={t('common.retry')} onPress={scan.restart} />
               </Banner>
             )}
@@ -64,7 +92,9 @@ export function ThermometerSheet({onRead, onClose}: Props): ReactElement {
               sensors={scan.sensors}
               lastSensor={lastThermometer}
               selectedId={activeSensor?.deviceId}
-              onSelect={sensor => activeSensor ?? readSensor(sensor, closeSheet)}
+              onSelect={sensor =>
+                activeSensor ?? readSensor(sensor, closeSheet)
+              }
             />
           </Column>
         ) : (
