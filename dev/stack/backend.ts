@@ -47,6 +47,12 @@ export async function startBackend(options: BackendOptions): Promise<Backend> {
     DATABASE_URL: getDatabaseUrl(databaseName),
     MEDIA_DIRECTORY: mediaDirectory,
     SECRET_KEY: randomBytes(32).toString('hex'),
+    LOG_LEVEL: 'warning',
+    PUBLIC_URL: apiUrl,
+    MAIL_FROM: 'Trunnion <trunnion@example.com>',
+    SMTP_HOST: '127.0.0.1',
+    SMTP_PORT: String(mailSink.port),
+    SMTP_SECURITY: 'none',
   };
   runCommand(TRUNNION, ['migrate'], env);
   const stopApi = startProcess(

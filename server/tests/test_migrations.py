@@ -3,7 +3,7 @@ import sys
 from alembic import command
 from alembic.config import Config
 
-from trunnion.cli import ALEMBIC_CONFIG_PATH
+from trunnion.startup import ALEMBIC_CONFIG_PATH
 
 
 def test_migrations_match_models(database_url, capsys):

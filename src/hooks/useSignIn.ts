@@ -19,10 +19,10 @@ export function useSignIn(): (
   const {createApi, tokenStore} = useServices();
   const dispatch = useAppDispatch();
   return async (serverUrl, authenticate) => {
-    const {user, ...tokens} = await authenticate(
+    const {user, accessToken, refreshToken} = await authenticate(
       createApi({serverUrl, tokenStore}),
     );
-    await tokenStore.setTokens(tokens);
+    await tokenStore.setTokens({accessToken, refreshToken});
     dispatch(startSession({serverUrl, user}));
   };
 }

@@ -6,14 +6,13 @@ from importlib.metadata import version
 
 from fastapi import FastAPI
 from sqlalchemy.ext.asyncio import async_sessionmaker
-from starlette.middleware.body_limit import RequestBodyLimitMiddleware
 
+from trunnion.body_limits import BodyLimitMiddleware
 from trunnion.database import create_database_engine
 from trunnion.errors import ErrorBody, register_error_handlers
+from trunnion.logs import RequestLogMiddleware, configure_logging
 from trunnion.routers import ROUTERS
 from trunnion.settings import Settings
-
-MAX_BODY_BYTES = 11 * 1024 * 1024
 
 
 def create_app(settings: Settings | None = None) -> FastAPI:
@@ -36,8 +35,16 @@ def create_app(settings: Settings | None = None) -> FastAPI:
         generate_unique_id_function=lambda route: route.name,
         responses={"4XX": {"model": ErrorBody, "description": "The request was refused."}},
     )
-    app.add_middleware(RequestBodyLimitMiddleware, max_body_size=MAX_BODY_BYTES)
+    app.add_middleware(BodyLimitMiddleware)
+    app.add_middleware(RequestLogMiddleware)
     register_error_handlers(app)
     for router in ROUTERS:
         app.include_router(router)
     return app
+
+
+def create_served_app() -> FastAPI:
+    """The entry point of each uvicorn worker process."""
+    settings = Settings()
+    configure_logging(settings.log_level)
+    return create_app(settings)

@@ -1,24 +1,30 @@
 """The `trunnion` command."""
 
-import asyncio
 import json
-from pathlib import Path
 from typing import Annotated
 
 import typer
 import uvicorn
 from alembic import command
 from alembic.config import Config
-from sqlalchemy.ext.asyncio import AsyncSession
+from pydantic import ValidationError
 
 from trunnion.app import create_app
-from trunnion.database import create_database_engine
-from trunnion.settings import DatabaseSettings
-from trunnion.users.schemas import Role
-from trunnion.users.service import create_user
+from trunnion.database import run_with_session
+from trunnion.errors import ApiError, get_validation_message
+from trunnion.logs import configure_logging
+from trunnion.settings import DatabaseSettings, Settings, WorkerSettings
+from trunnion.startup import (
+    ALEMBIC_CONFIG_PATH,
+    exit_with_error,
+    get_schema_revision,
+    load_settings,
+    require_current_schema,
+    require_writable_directory,
+)
+from trunnion.users.schemas import AdminCreate
+from trunnion.users.service import insert_admin
 from trunnion.worker import run_worker
-
-ALEMBIC_CONFIG_PATH = Path(__file__).parents[2] / "alembic.ini"
 
 app = typer.Typer(no_args_is_help=True, pretty_exceptions_enable=False)
 
@@ -26,7 +32,10 @@ app = typer.Typer(no_args_is_help=True, pretty_exceptions_enable=False)
 @app.command()
 def migrate() -> None:
     """Upgrade the database to the current schema."""
+    settings = load_settings(DatabaseSettings)
+    previous_revision = get_schema_revision(settings)
     command.upgrade(Config(ALEMBIC_CONFIG_PATH), "head")
+    typer.echo(f"Schema revision: {previous_revision or 'none'} -> {get_schema_revision(settings)}")
 
 
 @app.command()
@@ -34,37 +43,52 @@ def create_admin(
     email: str,
     display_name: Annotated[str, typer.Option(prompt=True)],
     password: Annotated[str, typer.Option(prompt=True, hide_input=True, confirmation_prompt=True)],
+    all_sites: Annotated[bool, typer.Option(help="Grant every existing site.")] = False,
 ) -> None:
     """Create an admin account."""
-
-    async def insert_admin() -> None:
-        engine = create_database_engine(DatabaseSettings())
-        async with AsyncSession(engine) as session, session.begin():
-            await create_user(session, email, display_name, Role.ADMIN, password)
-        await engine.dispose()
-
-    asyncio.run(insert_admin())
+    require_current_schema(load_settings(DatabaseSettings))
+    try:
+        admin = AdminCreate(email=email, display_name=display_name, password=password)
+        run_with_session(lambda session: insert_admin(session, admin, has_all_sites=all_sites))
+    except ValidationError as error:
+        details = error.errors()[0]
+        exit_with_error(f"{details['loc'][0]}: {get_validation_message(details)}")
+    except ApiError as error:
+        exit_with_error(str(error))
+    typer.echo(f"Created the admin {admin.email}")
 
 
 @app.command()
-def serve(host: str = "127.0.0.1", port: int = 8000, workers: int = 1) -> None:
+def serve(
+    host: str = "127.0.0.1",
+    port: Annotated[int, typer.Option(min=1, max=65535)] = 8000,
+    workers: Annotated[int, typer.Option(min=1)] = 1,
+) -> None:
     """Run the API."""
+    settings = load_settings(Settings)
+    require_current_schema(settings)
+    require_writable_directory(settings.media_directory)
+    configure_logging(settings.log_level)
     uvicorn.run(
-        "trunnion.app:create_app",
+        "trunnion.app:create_served_app",
         factory=True,
         host=host,
         port=port,
         workers=workers,
+        log_config=None,
         access_log=False,
     )
 
 
 @app.command()
 def worker(
-    concurrency: int = 2,
+    concurrency: Annotated[int, typer.Option(min=1)] = 2,
     beat: Annotated[bool, typer.Option(help="Also schedule the periodic tasks.")] = True,
 ) -> None:
     """Run background tasks: mail, imports and exports."""
+    settings = load_settings(WorkerSettings)
+    require_current_schema(settings)
+    require_writable_directory(settings.media_directory)
     run_worker(concurrency, has_scheduler=beat)
 
 

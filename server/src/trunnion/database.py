@@ -1,9 +1,10 @@
 """The declarative base, the engine and the per-request transaction."""
 
-from collections.abc import AsyncIterator
+import asyncio
+from collections.abc import AsyncIterator, Awaitable, Callable
 from contextlib import asynccontextmanager
 from datetime import datetime
-from typing import Annotated, Any, ClassVar
+from typing import Annotated, Any, ClassVar, TypeVar
 from uuid import UUID
 
 from fastapi import Depends, Request
@@ -19,6 +20,12 @@ from sqlalchemy.ext.asyncio import (
 from sqlalchemy.orm import DeclarativeBase
 
 from trunnion.settings import DatabaseSettings
+
+CONNECT_ARGUMENTS = {"connect_timeout": 10}
+# FOR NO KEY UPDATE: excludes concurrent updates of a row, but not inserts that reference it.
+ROW_LOCK: dict[str, Any] = {"key_share": True}
+
+ResultT = TypeVar("ResultT")
 
 
 class Base(DeclarativeBase):
@@ -56,7 +63,12 @@ class ValidatedJson(TypeDecorator[Any]):
 
 
 def create_database_engine(settings: DatabaseSettings) -> AsyncEngine:
-    return create_async_engine(settings.sqlalchemy_url, pool_pre_ping=True, hide_parameters=True)
+    return create_async_engine(
+        settings.sqlalchemy_url,
+        pool_pre_ping=True,
+        hide_parameters=True,
+        connect_args=CONNECT_ARGUMENTS,
+    )
 
 
 @asynccontextmanager
@@ -71,9 +83,22 @@ async def open_session_factory(
         await engine.dispose()
 
 
+def run_with_session(work: Callable[[AsyncSession], Awaitable[ResultT]]) -> ResultT:
+    """Run `work` from synchronous code, such as a task or a command, and commit."""
+
+    async def run_and_commit() -> ResultT:
+        async with open_session_factory(DatabaseSettings()) as factory, factory() as session:
+            result = await work(session)
+            await session.commit()
+            return result
+
+    return asyncio.run(run_and_commit())
+
+
 async def open_transaction(request: Request) -> AsyncIterator[AsyncSession]:
-    async with request.app.state.session_factory.begin() as session:
+    async with request.app.state.session_factory() as session:
         yield session
+        await session.commit()
 
 
 # The "function" scope commits before the response is sent, so a 2xx status implies durability.

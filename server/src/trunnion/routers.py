@@ -4,6 +4,7 @@ from trunnion.actions.router import router as actions_router
 from trunnion.auth.router import router as auth_router
 from trunnion.evidence.router import router as evidence_router
 from trunnion.health.router import router as health_router
+from trunnion.magic_links.router import router as magic_links_router
 from trunnion.media.router import router as media_router
 from trunnion.nodes.router import router as nodes_router
 from trunnion.points.router import router as points_router
@@ -12,12 +13,14 @@ from trunnion.route_runs.router import router as route_runs_router
 from trunnion.routes.router import router as routes_router
 from trunnion.sites.router import router as sites_router
 from trunnion.sync.router import router as sync_router
+from trunnion.users.router import router as users_router
 
 ROUTERS = [
     actions_router,
     auth_router,
     evidence_router,
     health_router,
+    magic_links_router,
     media_router,
     nodes_router,
     points_router,
@@ -26,4 +29,5 @@ ROUTERS = [
     routes_router,
     sites_router,
     sync_router,
+    users_router,
 ]

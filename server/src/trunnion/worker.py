@@ -3,11 +3,18 @@
 from typing import Any
 
 from celery import Celery
+from celery.signals import setup_logging
 
-from trunnion.settings import DatabaseSettings
+from trunnion.logs import configure_logging
+from trunnion.settings import DatabaseSettings, Settings
 
 # The modules that define tasks. Importing the routers registers every model.
-TASK_MODULES = ["trunnion.routers"]
+TASK_MODULES = ["trunnion.routers", "trunnion.cleanup", "trunnion.magic_links.tasks"]
+
+INTERVAL_SECONDS_BY_TASK = {
+    "trunnion.magic_links.tasks.resend_dropped_mail": 60,
+    "trunnion.cleanup.delete_expired_rows": 300,
+}
 
 
 def load_celery_config() -> dict[str, Any]:
@@ -23,12 +30,21 @@ def load_celery_config() -> dict[str, Any]:
         "worker_enable_remote_control": False,
         # Every periodic task has a fixed interval, so the scheduler needs no state file.
         "beat_scheduler": "celery.beat:Scheduler",
+        "beat_schedule": {
+            task: {"task": task, "schedule": interval_seconds}
+            for task, interval_seconds in INTERVAL_SECONDS_BY_TASK.items()
+        },
     }
 
 
 celery_app = Celery("trunnion", include=TASK_MODULES)
 # Called on first use, so that importing this module needs no environment.
 celery_app.add_defaults(load_celery_config)
+
+
+@setup_logging.connect
+def configure_worker_logging(**kwargs: Any) -> None:
+    configure_logging(Settings().log_level)
 
 
 def run_worker(concurrency: int, has_scheduler: bool) -> None:

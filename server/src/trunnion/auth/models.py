@@ -2,9 +2,10 @@ from datetime import datetime
 from uuid import UUID, uuid4
 
 from sqlalchemy import ForeignKey
-from sqlalchemy.orm import Mapped, mapped_column
+from sqlalchemy.orm import Mapped, mapped_column, relationship
 
 from trunnion.database import Base
+from trunnion.users.models import User
 
 
 class AuthSession(Base):
@@ -16,3 +17,7 @@ class AuthSession(Base):
     user_id: Mapped[UUID] = mapped_column(ForeignKey("user_account.id"), index=True)
     refresh_token_hash: Mapped[str] = mapped_column(unique=True)
     expires_at: Mapped[datetime]
+    # Until then, the password can be replaced without the current one.
+    password_reset_deadline: Mapped[datetime | None]
+
+    user: Mapped[User] = relationship(lazy="joined", innerjoin=True)

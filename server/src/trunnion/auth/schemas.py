@@ -1,14 +1,10 @@
-from typing import Annotated
-
-from pydantic import StringConstraints
-
-from trunnion.schemas import NoNul, Schema, ShortText
-from trunnion.users.schemas import UserRead
+from trunnion.schemas import Schema, ShortText
+from trunnion.users.schemas import EmailInput, NewPassword, PasswordInput, UserRead
 
 
 class Credentials(Schema):
-    email: Annotated[str, StringConstraints(max_length=254), NoNul]
-    password: Annotated[str, StringConstraints(max_length=128), NoNul]
+    email: EmailInput
+    password: PasswordInput
 
 
 class RefreshRequest(Schema):
@@ -23,3 +19,13 @@ class SignInResult(Schema):
     access_token: str
     refresh_token: str
     user: UserRead
+    has_password: bool
+
+
+class PasswordState(Schema):
+    requires_current_password: bool
+
+
+class PasswordChange(Schema):
+    current_password: PasswordInput | None
+    new_password: NewPassword

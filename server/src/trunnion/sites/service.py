@@ -1,6 +1,7 @@
 from uuid import UUID
 
 from trunnion.auth.permissions import require_role
+from trunnion.database import ROW_LOCK
 from trunnion.errors import ConflictError
 from trunnion.records.writer import RecordWriter
 from trunnion.sites.models import Site
@@ -10,8 +11,8 @@ from trunnion.users.schemas import Role
 
 async def create_site(writer: RecordWriter, body: SiteCreate) -> Site:
     user = writer.user
+    await writer.session.refresh(user, with_for_update=ROW_LOCK)
     require_role(user, Role.ADMIN, "creating a site")
-    await writer.session.refresh(user, with_for_update={"key_share": True})
     if site := await writer.session.get(Site, body.id):
         if site.id not in user.site_ids:
             raise ConflictError("id_in_use", f"id {body.id} is used by another site", "id")

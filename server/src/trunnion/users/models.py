@@ -1,6 +1,6 @@
 from uuid import UUID, uuid4
 
-from sqlalchemy import Text
+from sqlalchemy import Text, false
 from sqlalchemy.orm import Mapped, mapped_column
 
 from trunnion.database import Base
@@ -17,3 +17,5 @@ class User(Base):
     site_ids: Mapped[list[UUID]] = mapped_column(default=list)
     password_hash: Mapped[str | None]
     is_active: Mapped[bool] = mapped_column(default=True)
+    # True from the invitation to the first sign-in.
+    is_pending: Mapped[bool] = mapped_column(default=False, server_default=false())

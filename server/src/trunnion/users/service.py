@@ -2,26 +2,28 @@ from sqlalchemy import select
 from sqlalchemy.ext.asyncio import AsyncSession
 
 from trunnion.auth.passwords import hash_password
+from trunnion.errors import ConflictError
+from trunnion.sites.models import Site
 from trunnion.users.models import User
-from trunnion.users.schemas import MemberRead, Role
+from trunnion.users.schemas import AdminCreate, MemberRead, Role
 
 
-def normalize_email(email: str) -> str:
-    return email.strip().lower()
+async def find_active_user(session: AsyncSession, email: str) -> User | None:
+    return await session.scalar(select(User).where(User.email == email, User.is_active))
 
 
-async def create_user(
-    session: AsyncSession, email: str, display_name: str, role: Role, password: str
-) -> User:
-    user = User(
-        email=normalize_email(email),
-        display_name=display_name,
-        role=role,
-        password_hash=await hash_password(password),
+async def insert_admin(session: AsyncSession, admin: AdminCreate, has_all_sites: bool) -> None:
+    if await session.scalar(select(User.id).where(User.email == admin.email)):
+        raise ConflictError("email_in_use", f"{admin.email} already has an account", "email")
+    session.add(
+        User(
+            email=admin.email,
+            display_name=admin.display_name,
+            role=Role.ADMIN,
+            site_ids=list(await session.scalars(select(Site.id))) if has_all_sites else [],
+            password_hash=await hash_password(admin.password),
+        )
     )
-    session.add(user)
-    await session.flush()
-    return user
 
 
 async def list_members(session: AsyncSession, user: User) -> list[MemberRead]:
