@@ -55,5 +55,6 @@ export async function openPhoneSession({server, services}) {
   });
   openSessions.push(session);
   await session.syncLoop.requestSync();
+  await session.syncLoop.waitUntilIdle();
   return session;
 }

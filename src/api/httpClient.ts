@@ -2,14 +2,19 @@ import axios, {isAxiosError, type AxiosRequestConfig} from 'axios';
 import type {Schemas} from '../domain/records';
 import type {Tokens} from '../platform/TokenStore';
 import type {ApiOptions} from './Api';
-import {ApiError, createUnreachableError} from './ApiError';
+import {ApiError, createUnreachableError, UNREACHABLE_CODE} from './ApiError';
+import {openLiveConnection, type LiveListener} from './liveConnection';
 
 export const REQUEST_TIMEOUT_MS = 20_000;
+
+/** A proxy answers with these while the server behind it is down. */
+const GATEWAY_STATUSES = [502, 503, 504];
 
 export interface HttpClient {
   sendAnonymous<T>(config: AxiosRequestConfig): Promise<T>;
   /** Sends with the access token. A 401 refreshes it once and repeats the request. */
   send<T>(config: AxiosRequestConfig): Promise<T>;
+  openLiveConnection(listener: LiveListener): () => void;
 }
 
 function convertError(error: unknown): unknown {
@@ -20,8 +25,11 @@ function convertError(error: unknown): unknown {
     return createUnreachableError(error.message);
   }
   const {status, data} = error.response;
+  const defaultCode = GATEWAY_STATUSES.includes(status)
+    ? UNREACHABLE_CODE
+    : `http_${status}`;
   return new ApiError(status, {
-    code: data?.code ?? `http_${status}`,
+    code: data?.code ?? defaultCode,
     message: data?.message ?? error.message,
     field: data?.field ?? null,
   });
@@ -100,5 +108,10 @@ export function createHttpClient({
     }
   }
 
-  return {send, sendAnonymous};
+  return {
+    send,
+    sendAnonymous,
+    openLiveConnection: listener =>
+      openLiveConnection(serverUrl, tokenStore, listener),
+  };
 }

@@ -2,6 +2,7 @@ import type {QueueItem} from '../database/schema';
 import type {Entity, Schemas, ServerRecord} from '../domain/records';
 import type {UploadPart} from '../platform/FileStore';
 import type {HttpClient} from './httpClient';
+import type {LiveListener} from './liveConnection';
 
 export type Mutation = Pick<
   QueueItem,
@@ -31,6 +32,8 @@ export interface SyncApi {
   sendMutation(mutation: Mutation): Promise<ServerRecord>;
   uploadMedia(upload: MediaUpload): Promise<Schemas['MediaRead']>;
   downloadMedia(key: string): Promise<Uint8Array>;
+  /** Returns a function that closes the connection. */
+  openLiveConnection(listener: LiveListener): () => void;
 }
 
 const METHODS = {create: 'POST', update: 'PATCH', delete: 'DELETE'};
@@ -56,6 +59,7 @@ export function getCollectionPath(
 
 export function createSyncApi(client: HttpClient): SyncApi {
   return {
+    openLiveConnection: client.openLiveConnection,
     getAccount: () => client.send({url: '/account'}),
     getTree: siteId => client.send({url: `/sites/${siteId}/tree`}),
     getChanges: (siteId, since) =>

@@ -7,7 +7,7 @@ import type {Connection} from './database';
 import * as schema from './schema';
 
 // Keeps a statement below SQLite's limit of 32,766 parameters.
-const ROWS_PER_STATEMENT = 500;
+export const ROWS_PER_STATEMENT = 500;
 
 /** `satisfies` fails to compile when a table lacks a field of the server's schema. */
 export const RECORD_TABLES = {

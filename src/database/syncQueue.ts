@@ -1,5 +1,7 @@
 import {count, eq, inArray} from 'drizzle-orm';
+import chunk from 'lodash/chunk';
 import type {Connection} from './database';
+import {ROWS_PER_STATEMENT} from './records';
 import {accountState, syncQueue, type QueueItem} from './schema';
 
 export interface QueueSummary {
@@ -30,11 +32,17 @@ export async function removeQueueItems(
   connection: Connection,
   items: QueueItem[],
 ): Promise<QueueItem[]> {
-  const positions = items.map(item => item.position);
-  return connection
-    .delete(syncQueue)
-    .where(inArray(syncQueue.position, positions))
-    .returning();
+  const removedItems: QueueItem[] = [];
+  for (const batch of chunk(items, ROWS_PER_STATEMENT)) {
+    const positions = batch.map(item => item.position);
+    removedItems.push(
+      ...(await connection
+        .delete(syncQueue)
+        .where(inArray(syncQueue.position, positions))
+        .returning()),
+    );
+  }
+  return removedItems;
 }
 
 export async function getQueueSummary(

@@ -1,6 +1,6 @@
 import {eq} from 'drizzle-orm';
 import {v4 as createUuid} from 'uuid';
-import {mediaFiles} from '../database/schema';
+import {mediaFiles, type MediaFile} from '../database/schema';
 import type {MediaKind, MediaReference} from '../domain/records';
 import type {SyncContext} from './SyncContext';
 
@@ -9,6 +9,9 @@ const FILE_TYPES: Record<MediaKind, {extension: string; mimeType: string}> = {
   waveform: {extension: 'trwf', mimeType: 'application/octet-stream'},
   spectrum: {extension: 'trsp', mimeType: 'application/octet-stream'},
 };
+
+// Eviction needs only a rough order, so most reads of a file cost no write.
+const USE_TIME_RESOLUTION_MS = 3_600_000;
 
 export class MissingFileError extends Error {}
 
@@ -31,6 +34,37 @@ async function storeFile(
   );
 }
 
+async function findFileRow({database}: SyncContext, key: string) {
+  const [row] = await database.read(connection =>
+    connection.select().from(mediaFiles).where(eq(mediaFiles.key, key)),
+  );
+  return row ?? null;
+}
+
+function updateFileRow(
+  {database}: SyncContext,
+  key: string,
+  changes: Partial<MediaFile>,
+) {
+  return database.write(connection =>
+    connection.update(mediaFiles).set(changes).where(eq(mediaFiles.key, key)),
+  );
+}
+
+async function recordFileUse(context: SyncContext, key: string) {
+  const row = await findFileRow(context, key);
+  const time = context.clock.getTime();
+  if (
+    row &&
+    time.getTime() - Date.parse(row.lastUsedAt) > USE_TIME_RESOLUTION_MS
+  ) {
+    // A full disk must not stop the file from opening.
+    await updateFileRow(context, key, {lastUsedAt: time.toISOString()}).catch(
+      () => {},
+    );
+  }
+}
+
 /** Writes a new file and returns its key. It is uploaded with the first record that names it. */
 export async function createMediaFile(
   context: SyncContext,
@@ -50,7 +84,9 @@ export async function ensureMediaFile(
   media: MediaReference,
 ): Promise<string> {
   const name = getMediaFileName(media);
-  if (!(await context.fileStore.hasFile(name))) {
+  if (await context.fileStore.hasFile(name)) {
+    await recordFileUse(context, media.key);
+  } else {
     const bytes = await context.api.downloadMedia(media.key);
     await storeFile(context, {...media, siteId, isUploaded: true}, bytes);
   }
@@ -67,19 +103,12 @@ export async function readMediaFile(
   );
 }
 
-/** Does nothing if the server already holds the file. */
 export async function uploadMediaFile(
-  {api, database, fileStore}: SyncContext,
+  context: SyncContext,
   siteId: string,
   media: MediaReference,
 ): Promise<void> {
-  const isThisFile = eq(mediaFiles.key, media.key);
-  const [row] = await database.read(connection =>
-    connection.select().from(mediaFiles).where(isThisFile),
-  );
-  if (!row || row.isUploaded) {
-    return;
-  }
+  const {api, fileStore} = context;
   const name = getMediaFileName(media);
   // React Native reports a missing file as a network error, which would be retried.
   if (!(await fileStore.hasFile(name))) {
@@ -90,7 +119,16 @@ export async function uploadMediaFile(
     FILE_TYPES[media.kind].mimeType,
   );
   await api.uploadMedia({key: media.key, siteId, file});
-  await database.write(connection =>
-    connection.update(mediaFiles).set({isUploaded: true}).where(isThisFile),
-  );
+  await updateFileRow(context, media.key, {isUploaded: true});
+}
+
+/** Uploads the file if it was created on this phone and has not been uploaded yet. */
+export async function ensureMediaUploaded(
+  context: SyncContext,
+  siteId: string,
+  media: MediaReference,
+): Promise<void> {
+  if ((await findFileRow(context, media.key))?.isUploaded === false) {
+    await uploadMediaFile(context, siteId, media);
+  }
 }

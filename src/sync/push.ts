@@ -1,16 +1,38 @@
+import {eq} from 'drizzle-orm';
 import {ApiError} from '../api/ApiError';
 import type {Connection} from '../database/database';
-import {droppedEdits, type QueueItem} from '../database/schema';
-import type {UpdateBodies} from '../domain/records';
-import {MissingFileError, uploadMediaFile} from './media';
+import {droppedEdits, serverCopies, type QueueItem} from '../database/schema';
+import type {ServerRecord, UpdateBodies} from '../domain/records';
+import {ensureMediaUploaded, MissingFileError, uploadMediaFile} from './media';
 import {
   endQueueItems,
   findNextQueueItem,
   getRetryChanges,
+  getRetryDelayMs,
   updateQueueItem,
 } from './queueState';
+import {isMediaField} from './references';
 import {applyServerRecords} from './serverRecords';
 import type {SyncContext} from './SyncContext';
+
+export const FILE_MISSING_CODE = 'file_missing';
+
+export interface PushResult {
+  wasAttempted: boolean;
+  /** The server's reply, if the item was accepted. */
+  record?: ServerRecord;
+  /** The time until the next item's retry, if it is not due yet. */
+  retryDelayMs?: number;
+}
+
+async function hasServerCopy(connection: Connection, recordId: string) {
+  return (
+    (await connection.$count(
+      serverCopies,
+      eq(serverCopies.recordId, recordId),
+    )) > 0
+  );
+}
 
 async function recordRefusal(
   connection: Connection,
@@ -25,12 +47,18 @@ async function recordRefusal(
       changes: item.body as UpdateBodies['action'],
     });
     await endQueueItems(connection, [item]);
-  } else if (code === 'not_found' && item.operation === 'delete') {
+  } else if (
+    code === 'not_found' &&
+    item.operation === 'delete' &&
+    !(await hasServerCopy(connection, item.recordId))
+  ) {
+    // The withdrawn create never arrived, so there is nothing to delete.
     await endQueueItems(connection, [item]);
   } else {
     await updateQueueItem(connection, item, {
       state: 'failed',
       failure: {code, message},
+      nextAttemptAt: null,
     });
   }
 }
@@ -47,8 +75,12 @@ function recordError(
     }
     const message = error instanceof Error ? error.message : String(error);
     if (error instanceof MissingFileError) {
-      const failure = {code: 'file_missing', message};
-      return updateQueueItem(connection, item, {state: 'failed', failure});
+      const failure = {code: FILE_MISSING_CODE, message};
+      return updateQueueItem(connection, item, {
+        state: 'failed',
+        failure,
+        nextAttemptAt: null,
+      });
     }
     // A try that ended because the phone went offline is not counted.
     if (!canSend()) {
@@ -60,52 +92,64 @@ function recordError(
   });
 }
 
-async function sendQueueItem(context: SyncContext, item: QueueItem) {
-  await Promise.all(
-    item.media.map(media => uploadMediaFile(context, item.siteId, media)),
+function isMissingMediaError(error: unknown) {
+  return (
+    error instanceof ApiError &&
+    error.code === 'not_found' &&
+    isMediaField(error.field ?? '')
   );
-  const record = await context.api.sendMutation(item);
-  await context.database.write(async connection => {
-    await applyServerRecords(connection, {[item.entity]: [record]});
-    await endQueueItems(connection, [item]);
-  });
 }
 
-/**
- * Sends queue items in order while `canSend` returns true.
- * Returns the time until the next item's retry in ms, or null if no item waits for one.
- */
-export async function processSyncQueue(
+async function sendQueueItem(context: SyncContext, item: QueueItem) {
+  const {siteId, media} = item;
+  await Promise.all(
+    media.map(file => ensureMediaUploaded(context, siteId, file)),
+  );
+  try {
+    return await context.api.sendMutation(item);
+  } catch (error) {
+    if (!isMissingMediaError(error)) {
+      throw error;
+    }
+    // A restored server has lost the files that were uploaded after its backup.
+    await Promise.all(
+      media.map(file => uploadMediaFile(context, siteId, file)),
+    );
+    return context.api.sendMutation(item);
+  }
+}
+
+/** Sends the next queue item, if it is due. Rejects only if the local database fails. */
+export async function processNextQueueItem(
   context: SyncContext,
   canSend: () => boolean,
-): Promise<number | null> {
+): Promise<PushResult> {
   const {database, clock} = context;
-  const getDelayMs = ({nextAttemptAt}: QueueItem) =>
-    nextAttemptAt ? Date.parse(nextAttemptAt) - clock.getTime().getTime() : 0;
-
-  while (canSend()) {
-    const next = await database.write(async connection => {
-      const item = await findNextQueueItem(connection);
-      if (item === null) {
-        return null;
-      }
-      const delayMs = getDelayMs(item);
-      if (delayMs <= 0) {
-        await updateQueueItem(connection, item, {
-          state: 'uploading',
-          wasAttempted: true,
-        });
-      }
-      return {item, delayMs};
-    });
-    if (next === null || next.delayMs > 0) {
-      return next?.delayMs ?? null;
+  const {item, retryDelayMs} = await database.write(async connection => {
+    const nextItem = await findNextQueueItem(connection);
+    const delayMs = nextItem
+      ? getRetryDelayMs(nextItem, clock.getTime())
+      : undefined;
+    if (nextItem && delayMs === 0) {
+      await updateQueueItem(connection, nextItem, {
+        state: 'uploading',
+        wasAttempted: true,
+      });
     }
-    try {
-      await sendQueueItem(context, next.item);
-    } catch (error) {
-      await recordError(context, next.item, error, canSend);
-    }
+    return {item: nextItem, retryDelayMs: delayMs};
+  });
+  if (item === null || retryDelayMs) {
+    return {wasAttempted: false, retryDelayMs};
   }
-  return null;
+  try {
+    const record = await sendQueueItem(context, item);
+    await database.write(async connection => {
+      await applyServerRecords(connection, {[item.entity]: [record]});
+      await endQueueItems(connection, [item]);
+    });
+    return {wasAttempted: true, record};
+  } catch (error) {
+    await recordError(context, item, error, canSend);
+    return {wasAttempted: true};
+  }
 }

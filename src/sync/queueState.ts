@@ -1,5 +1,5 @@
 /** State transitions of queue items. Each keeps the item's record in line. */
-import {and, eq, ne, notInArray} from 'drizzle-orm';
+import {eq, isNotNull} from 'drizzle-orm';
 import uniqBy from 'lodash/uniqBy';
 import type {Connection} from '../database/database';
 import {syncQueue, type QueueItem, type SyncFailure} from '../database/schema';
@@ -58,6 +58,29 @@ export async function requeueItems(
   }
 }
 
+/** Requeues the items that have a failure and match `predicate`, failed or waiting for a retry. */
+export async function requeueMatchingItems(
+  connection: Connection,
+  predicate: (item: QueueItem) => boolean,
+): Promise<void> {
+  const items = await connection
+    .select()
+    .from(syncQueue)
+    .where(isNotNull(syncQueue.failure));
+  await requeueItems(connection, items.filter(predicate));
+}
+
+/** Returns the time until the next try of `item` in ms, or 0 if it is due. */
+export function getRetryDelayMs(item: QueueItem, currentTime: Date): number {
+  if (item.nextAttemptAt === null) {
+    return 0;
+  }
+  const delayMs = Date.parse(item.nextAttemptAt) - currentTime.getTime();
+  // A longer delay than was scheduled means that the clock has been set back.
+  const hasClockJumped = delayMs > RETRY_DELAYS_MS[item.failureCount - 1];
+  return hasClockJumped ? 0 : Math.max(delayMs, 0);
+}
+
 /** Returns the changes that schedule the next try of `item`, or fail it after the last. */
 export function getRetryChanges(
   item: QueueItem,
@@ -81,21 +104,17 @@ export async function findNextQueueItem(
     .select()
     .from(syncQueue)
     .where(eq(syncQueue.state, 'failed'));
-  const heldItems =
-    failedItems.length > 0
-      ? listDependants(await listQueueItems(connection), failedItems)
-      : [];
-  const heldPositions = heldItems.map(item => item.position);
-  const [item] = await connection
-    .select()
-    .from(syncQueue)
-    .where(
-      and(
-        ne(syncQueue.state, 'failed'),
-        notInArray(syncQueue.position, heldPositions),
-      ),
-    )
-    .orderBy(syncQueue.position)
-    .limit(1);
-  return item ?? null;
+  if (failedItems.length === 0) {
+    const [item] = await connection
+      .select()
+      .from(syncQueue)
+      .orderBy(syncQueue.position)
+      .limit(1);
+    return item ?? null;
+  }
+  const queue = await listQueueItems(connection);
+  const heldItems = new Set(listDependants(queue, failedItems));
+  return (
+    queue.find(item => item.state !== 'failed' && !heldItems.has(item)) ?? null
+  );
 }

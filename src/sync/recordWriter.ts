@@ -37,6 +37,36 @@ export function getAuthorField(entity: Entity): 'userId' | 'createdBy' {
   return entity === 'reading' || entity === 'routeRun' ? 'userId' : 'createdBy';
 }
 
+export interface Write {
+  entity: Entity;
+  record: ServerRecord;
+  operation: Operation;
+  body: object | null;
+}
+
+export function buildQueueItem(
+  {entity, record, operation, body}: Write,
+  timestamp: string,
+): typeof syncQueue.$inferInsert {
+  const collectionPath = getCollectionPath(entity, record);
+  return {
+    mutationId: createUuid(),
+    siteId: record.siteId,
+    entity,
+    recordId: record.id,
+    operation,
+    path:
+      operation === 'create'
+        ? collectionPath
+        : `${collectionPath}/${record.id}`,
+    body,
+    media: listReferencedMedia(body ?? {}),
+    dependsOn: [record.siteId, ...listReferencedIds(body ?? {})],
+    state: 'local',
+    createdAt: timestamp,
+  };
+}
+
 export function createRecordWriter(
   {userId, clock}: SyncContext,
   connection: Connection,
@@ -55,23 +85,9 @@ export function createRecordWriter(
         omit(record, 'syncState') as ServerRecord,
       );
     }
-    const collectionPath = getCollectionPath(entity, record);
-    await connection.insert(syncQueue).values({
-      mutationId: createUuid(),
-      siteId: record.siteId,
-      entity,
-      recordId: record.id,
-      operation,
-      path:
-        operation === 'create'
-          ? collectionPath
-          : `${collectionPath}/${record.id}`,
-      body,
-      media: listReferencedMedia(body ?? {}),
-      dependsOn: listReferencedIds(body ?? {}),
-      state: 'local',
-      createdAt: timestamp,
-    });
+    await connection
+      .insert(syncQueue)
+      .values(buildQueueItem({entity, record, operation, body}, timestamp));
     await reconcileRecord(connection, {entity, recordId: record.id});
   }
 

@@ -1,7 +1,6 @@
 import type {MediaKind, MediaReference} from '../domain/records';
 
 const RECORD_ID_FIELDS = [
-  'siteId',
   'parentId',
   'assetId',
   'pointId',
@@ -27,10 +26,14 @@ export function listReferencedIds(body: object): string[] {
   );
 }
 
+export function isMediaField(field: string): boolean {
+  return field in MEDIA_KINDS_BY_FIELD;
+}
+
 /** Returns the files that a record or a request body refers to. */
 export function listReferencedMedia(body: object): MediaReference[] {
   return Object.entries(body).flatMap(([field, key]) =>
-    field in MEDIA_KINDS_BY_FIELD && key
+    isMediaField(field) && key
       ? [{key, kind: MEDIA_KINDS_BY_FIELD[field]}]
       : [],
   );

@@ -1,11 +1,12 @@
 /** Applies server rows to the local database, whatever their source. */
-import {eq, sql} from 'drizzle-orm';
+import {eq, inArray, sql} from 'drizzle-orm';
 import partition from 'lodash/partition';
 import type {Connection} from '../database/database';
 import {
   ENTITIES,
   RECORD_TABLES,
   removeRecord,
+  ROWS_PER_STATEMENT,
   updateRecord,
   upsertRecords,
 } from '../database/records';
@@ -35,9 +36,18 @@ export async function applyServerRecords(
   connection: Connection,
   recordsByEntity: RecordsByEntity,
 ): Promise<void> {
+  const ids = Object.values(recordsByEntity).flatMap(records =>
+    records.map(({id}) => id),
+  );
+  // Without the filter, sending a long queue would read all of it once per item.
+  const filter =
+    ids.length <= ROWS_PER_STATEMENT
+      ? inArray(syncQueue.recordId, ids)
+      : undefined;
   const pendingRows = await connection
     .select({recordId: syncQueue.recordId})
-    .from(syncQueue);
+    .from(syncQueue)
+    .where(filter);
   const pendingIds = new Set(pendingRows.map(row => row.recordId));
   for (const entity of ENTITIES) {
     const [pendingRecords, otherRecords] = partition(

@@ -1,11 +1,15 @@
 import {openDatabase} from '../database/database';
+import {trimReadingHistory} from '../database/offlineData';
 import {listQueueItems} from '../database/syncQueue';
 import type {User} from '../domain/records';
 import type {Services} from '../platform/Services';
+import {removeOrphanedFiles} from './mediaCache';
 import {updateQueueItem} from './queueState';
 import {createRecordWriter, type RecordWriter} from './recordWriter';
 import type {SyncContext} from './SyncContext';
 import {startSyncLoop, type SyncLoop} from './syncLoop';
+
+const MAX_READING_COUNT = 250_000;
 
 export interface Session extends SyncContext {
   syncLoop: SyncLoop;
@@ -33,6 +37,19 @@ export type SessionServices = Pick<
   | 'networkMonitor'
 >;
 
+/** Undoes what the end of the previous session interrupted, and frees space. */
+async function cleanUpStorage(context: SyncContext) {
+  await context.database.write(async connection => {
+    for (const item of await listQueueItems(connection)) {
+      if (item.state === 'uploading') {
+        await updateQueueItem(connection, item, {state: 'local'});
+      }
+    }
+    await trimReadingHistory(connection, MAX_READING_COUNT);
+  });
+  await removeOrphanedFiles(context);
+}
+
 /** Opens the user's own database and media directory, and starts syncing them. */
 export async function openSession(
   services: SessionServices,
@@ -54,13 +71,8 @@ export async function openSession(
     }),
   };
 
-  await context.database.write(async connection => {
-    for (const item of await listQueueItems(connection)) {
-      if (item.state === 'uploading') {
-        await updateQueueItem(connection, item, {state: 'local'});
-      }
-    }
-  });
+  // A full disk must not stop the saved data from opening. The next start cleans up instead.
+  await cleanUpStorage(context).catch(() => {});
   const syncLoop = startSyncLoop(context, services.networkMonitor, onUser);
 
   async function stopSync() {
@@ -77,7 +89,7 @@ export async function openSession(
       const result = await context.database.write(connection =>
         work(createRecordWriter(context, connection)),
       );
-      void syncLoop.requestSync();
+      syncLoop.requestPush();
       return result;
     },
     async close() {

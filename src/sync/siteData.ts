@@ -1,11 +1,19 @@
-import {and, eq} from 'drizzle-orm';
+import {and, eq, inArray} from 'drizzle-orm';
 import type {Connection} from '../database/database';
 import {ENTITIES, RECORD_TABLES} from '../database/records';
-import {siteCursors, sites} from '../database/schema';
+import {
+  droppedEdits,
+  serverCopies,
+  siteCursors,
+  sites,
+  syncQueue,
+} from '../database/schema';
 import {listQueueItems} from '../database/syncQueue';
 import {updateQueueItem} from './queueState';
 
-/** Removes the site's synced rows and its cursors. Records with queue items stay. */
+export const SITE_ACCESS_LOST_CODE = 'site_access_lost';
+
+/** Removes the site's synced rows, server copies and cursors. Records with queue items stay. */
 export async function removeSyncedSiteData(
   connection: Connection,
   siteId: string,
@@ -16,6 +24,13 @@ export async function removeSyncedSiteData(
       .delete(table)
       .where(and(eq(table.siteId, siteId), eq(table.syncState, 'synced')));
   }
+  const queuedIds = connection
+    .select({recordId: syncQueue.recordId})
+    .from(syncQueue)
+    .where(eq(syncQueue.siteId, siteId));
+  await connection
+    .delete(serverCopies)
+    .where(inArray(serverCopies.recordId, queuedIds));
   await connection.delete(siteCursors).where(eq(siteCursors.siteId, siteId));
 }
 
@@ -26,13 +41,18 @@ export async function revokeSite(
 ): Promise<void> {
   await removeSyncedSiteData(connection, siteId);
   const failure = {
-    code: 'site_access_lost',
+    code: SITE_ACCESS_LOST_CODE,
     message: `user is not a member of site ${siteId}`,
   };
   for (const item of await listQueueItems(connection)) {
     if (item.siteId === siteId) {
-      await updateQueueItem(connection, item, {state: 'failed', failure});
+      await updateQueueItem(connection, item, {
+        state: 'failed',
+        failure,
+        nextAttemptAt: null,
+      });
     }
   }
+  await connection.delete(droppedEdits).where(eq(droppedEdits.siteId, siteId));
   await connection.delete(sites).where(eq(sites.id, siteId));
 }

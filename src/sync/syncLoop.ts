@@ -1,117 +1,215 @@
 import {UNREACHABLE_CODE} from '../api/ApiError';
-import {listQueueItems} from '../database/syncQueue';
 import type {User} from '../domain/records';
 import type {NetworkMonitor} from '../platform/NetworkMonitor';
-import {pullAccount, pullHistoryPage} from './pull';
-import {processSyncQueue} from './push';
-import {requeueItems} from './queueState';
+import {LiveUpdates} from './liveUpdates';
+import {downloadOfflineData} from './offlineData';
+import {pullAccount} from './pull';
+import {processNextQueueItem, type PushResult} from './push';
+import {requeueMatchingItems} from './queueState';
 import type {SyncContext} from './SyncContext';
 
 const POLL_INTERVAL_MS = 60_000;
 const POLL_INTERVAL_AFTER_ERROR_MS = 15_000;
 
+/** Failures that are no fault of the item, and end when the server answers the user again. */
+const CONNECTION_FAILURE_CODES = [UNREACHABLE_CODE, 'unauthorized'];
+
 export interface SyncStatus {
   isOnline: boolean;
+  /** True while records are pushed or pulled. The download of offline data does not count. */
   isSyncing: boolean;
   /** Why the last pull failed, or null if it succeeded. */
   error: unknown;
+  /** Why the last download of offline data failed, or null if it succeeded. */
+  downloadError: unknown;
 }
 
 export interface SyncLoop {
-  /** Starts a cycle, or schedules one after the current. Resolves when idle, and never rejects. */
+  /** Sends the items that are due and pulls. Resolves when both are done, and never rejects. */
   requestSync(): Promise<void>;
+  /** Sends the items that are due, and pulls only after the last. */
+  requestPush(): void;
+  /** Resolves when the download of offline data has ended too. */
+  waitUntilIdle(): Promise<void>;
   getStatus(): SyncStatus;
   subscribe(listener: () => void): () => void;
   stop(): Promise<void>;
 }
 
-/** Runs push and pull in turn, so that neither sees the other half done. */
+/**
+ * Runs one step at a time, so that none sees another half done: a queue item, a pull, or one
+ * download of offline data. Items and pulls take turns, and downloads yield to both.
+ */
 export function startSyncLoop(
   context: SyncContext,
   networkMonitor: NetworkMonitor,
   onUser: (user: User) => void,
 ): SyncLoop {
   const listeners = new Set<() => void>();
-  let status: SyncStatus = {isOnline: false, isSyncing: false, error: null};
+  const syncWaiters: (() => void)[] = [];
+  const unavailableIds = new Set<string>();
+  const liveUpdates = new LiveUpdates(context.api, {
+    onNewVersion: startRun,
+    onReconnectDue: requestSync,
+  });
+  let status: SyncStatus = {
+    isOnline: false,
+    isSyncing: false,
+    error: null,
+    downloadError: null,
+  };
   let activeRun: Promise<void> | null = null;
-  let timer: ReturnType<typeof setTimeout> | undefined;
-  let isRequested = false;
+  let retryTimer: ReturnType<typeof setTimeout> | undefined;
+  let pollTimer: ReturnType<typeof setTimeout> | undefined;
+  let isPushRequested = false;
+  let isPullRequested = false;
+  let isDownloadDue = false;
   let isStopped = false;
   let wasReachable = false;
 
   const canSend = () => status.isOnline && !isStopped;
+  const isPullDue = () => isPullRequested || liveUpdates.hasNewVersion();
+  const isSyncDue = () => isPushRequested || isPullDue();
 
   function updateStatus(changes: Partial<SyncStatus>) {
     status = {...status, ...changes};
     listeners.forEach(listener => listener());
   }
 
-  /** Called when the server answers after it did not, or for the first time. */
-  async function requeueUnreachableItems() {
-    await context.database.write(async connection => {
-      const items = (await listQueueItems(connection)).filter(
-        item => item.failure?.code === UNREACHABLE_CODE,
-      );
-      await requeueItems(connection, items);
-      isRequested ||= items.length > 0;
-    });
+  function schedulePoll(delayMs: number) {
+    clearTimeout(pollTimer);
+    pollTimer = canSend() ? setTimeout(requestSync, delayMs) : undefined;
   }
 
-  /** Returns the time until the next cycle in ms. */
-  async function runCycle(): Promise<number> {
-    let retryDelayMs: number | null = null;
+  function reportError(changes: Partial<SyncStatus>) {
+    updateStatus(changes);
+    schedulePoll(POLL_INTERVAL_AFTER_ERROR_MS);
+  }
+
+  async function fetchAccount() {
+    const isReconnect = !wasReachable;
+    wasReachable = false;
+    const account = await context.api.getAccount();
+    if (isReconnect) {
+      await context.database.write(connection =>
+        requeueMatchingItems(connection, ({failure}) =>
+          CONNECTION_FAILURE_CODES.some(code => code === failure?.code),
+        ),
+      );
+    }
+    wasReachable = true;
+    return account;
+  }
+
+  async function pullRecords() {
+    isPullRequested = false;
+    liveUpdates.clearAnnouncedVersions();
     try {
-      retryDelayMs = await processSyncQueue(context, canSend);
-      const account = await context.api.getAccount();
+      const account = await fetchAccount();
       onUser(account.user);
-      if (!wasReachable) {
-        wasReachable = true;
-        await requeueUnreachableItems();
+      liveUpdates.recordAccount(account);
+      if (canSend()) {
+        liveUpdates.connect();
       }
+      isDownloadDue = true;
       await pullAccount(context, account);
       updateStatus({error: null});
-      while (canSend() && !isRequested && (await pullHistoryPage(context))) {}
+      schedulePoll(POLL_INTERVAL_MS);
     } catch (error) {
-      wasReachable = false;
-      updateStatus({error});
+      reportError({error});
     }
-    const pollIntervalMs = status.error
-      ? POLL_INTERVAL_AFTER_ERROR_MS
-      : POLL_INTERVAL_MS;
-    return Math.min(retryDelayMs ?? Infinity, pollIntervalMs);
   }
 
-  async function runCycles() {
-    clearTimeout(timer);
-    updateStatus({isSyncing: true});
-    let delayMs: number;
-    do {
-      isRequested = false;
-      delayMs = await runCycle();
-    } while (isRequested && canSend());
-    activeRun = null;
-    updateStatus({isSyncing: false});
-    if (canSend()) {
-      timer = setTimeout(requestSync, delayMs);
+  async function pushItem(): Promise<PushResult> {
+    isPushRequested = false;
+    clearTimeout(retryTimer);
+    try {
+      const result = await processNextQueueItem(context, canSend);
+      if (result.record) {
+        liveUpdates.recordOwnWrite(result.record);
+      }
+      if (result.retryDelayMs && canSend()) {
+        retryTimer = setTimeout(requestPush, result.retryDelayMs);
+      }
+      return result;
+    } catch (error) {
+      reportError({error});
+      return {wasAttempted: false};
     }
+  }
+
+  async function syncRecords() {
+    updateStatus({isSyncing: true});
+    let hasPushedSincePull = false;
+    while (canSend()) {
+      const {wasAttempted} = await pushItem();
+      hasPushedSincePull ||= wasAttempted;
+      if (canSend() && (isPullDue() || (hasPushedSincePull && !wasAttempted))) {
+        hasPushedSincePull = false;
+        await pullRecords();
+      } else if (!wasAttempted && !isPushRequested) {
+        break;
+      }
+    }
+    updateStatus({isSyncing: false});
+    resolveSyncWaiters();
+  }
+
+  async function runDownloads() {
+    const canContinue = () => canSend() && !isSyncDue();
+    try {
+      await downloadOfflineData(context, {canContinue, unavailableIds});
+      isDownloadDue = !canContinue();
+      updateStatus({downloadError: null});
+    } catch (downloadError) {
+      isDownloadDue = false;
+      reportError({downloadError});
+    }
+  }
+
+  function resolveSyncWaiters() {
+    syncWaiters.splice(0).forEach(resolve => resolve());
+  }
+
+  async function runSteps() {
+    do {
+      await (isSyncDue() ? syncRecords() : runDownloads());
+    } while (canSend() && (isSyncDue() || isDownloadDue));
+    activeRun = null;
+    resolveSyncWaiters();
+  }
+
+  function startRun() {
+    if (canSend()) {
+      activeRun ??= runSteps();
+    }
+  }
+
+  function requestPush() {
+    isPushRequested = true;
+    startRun();
   }
 
   async function requestSync() {
     if (canSend()) {
-      isRequested = true;
-      activeRun ??= runCycles();
-      await activeRun;
+      isPullRequested = true;
+      startRun();
+      await new Promise<void>(resolve => syncWaiters.push(resolve));
     }
   }
 
   const stopWatching = networkMonitor.watchConnection(isOnline => {
     wasReachable = false;
+    // A socket does not survive a change of network, and may not report that it has died.
+    liveUpdates.disconnect();
     updateStatus({isOnline});
     void requestSync();
   });
 
   return {
     requestSync,
+    requestPush,
+    waitUntilIdle: () => activeRun ?? Promise.resolve(),
     getStatus: () => status,
     subscribe(listener) {
       listeners.add(listener);
@@ -120,7 +218,9 @@ export function startSyncLoop(
     async stop() {
       isStopped = true;
       stopWatching();
-      clearTimeout(timer);
+      liveUpdates.disconnect();
+      clearTimeout(retryTimer);
+      clearTimeout(pollTimer);
       await activeRun;
     },
   };

@@ -1,6 +1,7 @@
 import {setTimeout as sleep} from 'node:timers/promises';
 import {v4 as createUuid} from 'uuid';
 import {ApiError, createUnreachableError} from '../../src/api/ApiError';
+import type {LiveListener} from '../../src/api/liveConnection';
 import type {
   CreateBodies,
   Entity,
@@ -11,6 +12,14 @@ import type {
 } from '../../src/domain/records';
 import {getAuthorField} from '../../src/sync/recordWriter';
 
+export function createNotFoundError(field: string, id: string): ApiError {
+  return new ApiError(404, {
+    code: 'not_found',
+    message: `${field} ${id} was not found`,
+    field,
+  });
+}
+
 /** The rows behind the fake API. It checks no roles and resolves no conflicts. */
 export class FakeServer {
   latencyMs = 0;
@@ -19,13 +28,11 @@ export class FakeServer {
   refusal: ApiError | null = null;
 
   readonly user: User;
-  readonly media = new Map<string, Uint8Array>();
-  readonly epoch = createUuid();
+  media = new Map<string, Uint8Array>();
+  readonly liveListeners = new Set<LiveListener>();
+  epoch = createUuid();
   version = 0;
-  private readonly rows = new Map<
-    string,
-    {entity: Entity; record: ServerRecord}
-  >();
+  private rows = new Map<string, {entity: Entity; record: ServerRecord}>();
 
   constructor(role: Role = 'technician') {
     this.user = {
@@ -56,6 +63,30 @@ export class FakeServer {
     });
   }
 
+  /** Sends a live update. Without this call, a phone learns of a change only when it pulls. */
+  announceVersions(): void {
+    const versions = Object.fromEntries(
+      this.user.siteIds.map(id => [id, this.version]),
+    );
+    this.liveListeners.forEach(listener => listener.onVersions(versions));
+  }
+
+  /** Returns a function that restores the present rows and files, under a new epoch. */
+  createBackup(): () => void {
+    const {rows, media, version} = structuredClone({
+      rows: [...this.rows],
+      media: [...this.media],
+      version: this.version,
+    });
+    return () => {
+      this.rows = new Map(rows);
+      this.media = new Map(media);
+      this.version = version;
+      this.epoch = createUuid();
+      this.user.siteIds = this.listRecords('site').map(site => site.id);
+    };
+  }
+
   listRecords<E extends Entity>(entity: E): ServerRecords[E][] {
     return [...this.rows.values()]
       .filter(row => row.entity === entity)
@@ -65,11 +96,7 @@ export class FakeServer {
   getRecord(id: string): ServerRecord {
     const row = this.rows.get(id);
     if (!row) {
-      throw new ApiError(404, {
-        code: 'not_found',
-        message: `record ${id} was not found`,
-        field: 'id',
-      });
+      throw createNotFoundError('id', id);
     }
     return row.record;
   }

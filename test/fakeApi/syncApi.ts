@@ -1,7 +1,7 @@
 import orderBy from 'lodash/orderBy';
 import type {SyncApi} from '../../src/api/syncApi';
 import type {CreateBodies, Entity, Schemas} from '../../src/domain/records';
-import type {FakeServer} from './FakeServer';
+import {createNotFoundError, type FakeServer} from './FakeServer';
 
 export function createFakeSyncApi(server: FakeServer): SyncApi {
   const respond = <T>(createResponse: () => T) =>
@@ -40,7 +40,11 @@ export function createFakeSyncApi(server: FakeServer): SyncApi {
         const sites = server
           .listRecords('site')
           .filter(site => siteIds.includes(site.id))
-          .map(site => ({site, syncCursor: String(server.version)}));
+          .map(site => ({
+            site,
+            syncCursor: String(server.version),
+            latestVersion: server.version,
+          }));
         return {
           user,
           epoch,
@@ -82,6 +86,15 @@ export function createFakeSyncApi(server: FakeServer): SyncApi {
         server.media.set(key, bytes);
         return {key, kind: 'photo' as const, sizeBytes: bytes.length};
       }),
-    downloadMedia: key => server.respond(() => server.media.get(key)!),
+    downloadMedia: key =>
+      server.respond(
+        () =>
+          server.media.get(key) ??
+          Promise.reject(createNotFoundError('key', key)),
+      ),
+    openLiveConnection(listener) {
+      server.liveListeners.add(listener);
+      return () => server.liveListeners.delete(listener);
+    },
   };
 }

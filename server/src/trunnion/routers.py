@@ -12,6 +12,7 @@ from trunnion.readings.router import router as readings_router
 from trunnion.route_runs.router import router as route_runs_router
 from trunnion.routes.router import router as routes_router
 from trunnion.sites.router import router as sites_router
+from trunnion.sync.live import router as live_router
 from trunnion.sync.router import router as sync_router
 from trunnion.users.router import router as users_router
 
@@ -21,6 +22,7 @@ ROUTERS = [
     evidence_router,
     health_router,
     magic_links_router,
+    live_router,
     media_router,
     nodes_router,
     points_router,

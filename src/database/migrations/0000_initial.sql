@@ -169,7 +169,8 @@ CREATE TABLE `site` (
 --> statement-breakpoint
 CREATE TABLE `accountState` (
 	`id` integer PRIMARY KEY NOT NULL,
-	`lastSyncedAt` text NOT NULL
+	`epoch` text NOT NULL,
+	`lastSyncedAt` text
 );
 --> statement-breakpoint
 CREATE TABLE `droppedEdit` (
@@ -196,7 +197,6 @@ CREATE TABLE `serverCopy` (
 --> statement-breakpoint
 CREATE TABLE `siteCursor` (
 	`siteId` text PRIMARY KEY NOT NULL,
-	`epoch` text NOT NULL,
 	`syncCursor` text NOT NULL,
 	`historyCursor` text,
 	`isHistoryLoaded` integer NOT NULL

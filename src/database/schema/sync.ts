@@ -64,7 +64,6 @@ export const droppedEdits = sqliteTable('droppedEdit', {
 /** A site has a row once its tree has been loaded. */
 export const siteCursors = sqliteTable('siteCursor', {
   siteId: text().primaryKey(),
-  epoch: text().notNull(),
   syncCursor: text().notNull(),
   historyCursor: text(),
   isHistoryLoaded: integer({mode: 'boolean'}).notNull(),
@@ -75,7 +74,9 @@ export type SiteCursor = typeof siteCursors.$inferSelect;
 /** A single row, which exists once the account has been loaded. */
 export const accountState = sqliteTable('accountState', {
   id: integer().primaryKey(),
-  lastSyncedAt: text().notNull(),
+  /** The server's epoch, which changes when its database is restored. */
+  epoch: text().notNull(),
+  lastSyncedAt: text(),
 });
 
 export const mediaFiles = sqliteTable('mediaFile', {
@@ -86,3 +87,5 @@ export const mediaFiles = sqliteTable('mediaFile', {
   isUploaded: integer({mode: 'boolean'}).notNull(),
   lastUsedAt: text().notNull(),
 });
+
+export type MediaFile = typeof mediaFiles.$inferSelect;

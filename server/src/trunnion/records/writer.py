@@ -6,7 +6,7 @@ from typing import Annotated, TypeVar
 from uuid import UUID
 
 from fastapi import Depends, Header
-from sqlalchemy import update
+from sqlalchemy import func, update
 from sqlalchemy.dialects.postgresql import insert
 from sqlalchemy.ext.asyncio import AsyncSession
 
@@ -22,19 +22,23 @@ from trunnion.users.models import User
 
 RecordT = TypeVar("RecordT", bound=Record)
 
+SITE_VERSION_CHANNEL = "site_version"
+
 
 async def increment_site_version(session: AsyncSession, site_id: UUID) -> int:
     """Lock the site until commit and return the version for the rows of this transaction.
 
     The lock makes versions commit in order, so a sync cursor never skips a row.
+    PostgreSQL delivers the notification for live updates only if the transaction commits.
     """
+    payload = func.concat_ws(" ", Site.id, Site.latest_version)
     result = await session.execute(
         update(Site)
         .where(Site.id == site_id)
         .values(latest_version=Site.latest_version + 1)
-        .returning(Site.latest_version)
+        .returning(Site.latest_version, func.pg_notify(SITE_VERSION_CHANNEL, payload))
     )
-    return result.scalar_one()
+    return int(result.scalar_one())
 
 
 async def get_accessible_record(

@@ -36,10 +36,11 @@ class HistoryPage(Schema):
 
 
 class SiteState(Schema):
-    """`sync_cursor` is the end of the site's change feed."""
+    """`sync_cursor` is the end of the site's change feed, and `latest_version` its version."""
 
     site: SiteRead
     sync_cursor: str
+    latest_version: int
 
 
 class Account(Schema):

@@ -1,6 +1,6 @@
-from uuid import UUID
+from uuid import UUID, uuid4
 
-from sqlalchemy import select
+from sqlalchemy import select, update
 from sqlalchemy.ext.asyncio import AsyncSession
 
 from trunnion.actions.models import Action
@@ -29,6 +29,13 @@ async def get_epoch(session: AsyncSession) -> UUID:
     return (await session.scalars(select(SyncEpoch.value))).one()
 
 
+async def rotate_epoch(session: AsyncSession) -> UUID:
+    """Invalidate every sync cursor, so that phones resend their records and reload."""
+    epoch = uuid4()
+    await session.execute(update(SyncEpoch).values(value=epoch))
+    return epoch
+
+
 async def get_latest_cursor(session: AsyncSession, site_id: UUID) -> SyncCursor:
     """Call this before reading rows: a row that commits later then has a higher version."""
     site = await session.get_one(Site, site_id)
@@ -44,6 +51,7 @@ async def get_account(session: AsyncSession, user: User) -> Account:
             SiteState(
                 site=SiteRead.model_validate(site),
                 sync_cursor=str(SyncCursor(epoch, site.latest_version)),
+                latest_version=site.latest_version,
             )
             for site in sites
         ],
