@@ -1,7 +1,10 @@
 import {addDays} from 'date-fns/addDays';
 import {differenceInCalendarDays} from 'date-fns/differenceInCalendarDays';
+import difference from 'lodash/difference';
+import findLastIndex from 'lodash/findLastIndex';
 import type {NumberRange} from './fieldLimits';
 import type {Node, Route} from './records';
+import type {TreePoint} from './tree';
 
 export const INTERVAL_DAYS_RANGE: NumberRange = {min: 1, max: 3650};
 export const MAX_ROUTE_POINT_COUNT = 5000;
@@ -55,5 +58,29 @@ export function swapItems<T>(
   const result = [...items];
   result[firstIndex] = items[secondIndex];
   result[secondIndex] = items[firstIndex];
+  return result;
+}
+
+export function getPointIds(points: TreePoint[]): string[] {
+  return points.map(({point}) => point.id);
+}
+
+/** Inserts each new point after its asset's last point, or at the end for a new asset. */
+export function addRoutePoints(
+  points: TreePoint[],
+  addedPoints: TreePoint[],
+): TreePoint[] {
+  const result = [...points];
+  for (const added of difference(addedPoints, points)) {
+    const siblingIndex = findLastIndex(
+      result,
+      ({asset}) => asset.id === added.asset.id,
+    );
+    result.splice(
+      siblingIndex < 0 ? result.length : siblingIndex + 1,
+      0,
+      added,
+    );
+  }
   return result;
 }

@@ -11,6 +11,7 @@ import {
 } from '../database/routeRuns';
 import type {RouteRun} from '../domain/records';
 import {listPendingPoints, type SkipReason} from '../domain/routeRuns';
+import {getPointIds} from '../domain/routes';
 import type {Session} from '../sync/session';
 
 function addSkipReasons(run: RouteRun, pointIds: string[], reason: SkipReason) {
@@ -40,7 +41,7 @@ export function startOrResumeRun(
       routeId,
       startedAt: writer.timestamp,
       finishedAt: null,
-      pointIds: routePoints.map(({point}) => point.id),
+      pointIds: getPointIds(routePoints),
       skipped: [],
       skipReasons: {},
     });
@@ -78,7 +79,7 @@ export function finishRun(
       return;
     }
     const {points} = await getRunProgress(connection, run);
-    const pendingIds = listPendingPoints(points).map(({point}) => point.id);
+    const pendingIds = getPointIds(listPendingPoints(points));
     const readings = await listRunReadings(connection, routeRunId);
     const skipped = difference(
       run.pointIds,

@@ -1,6 +1,8 @@
 import {Mutex} from 'async-mutex';
 import type {SensorConnection, SensorLink, Unsubscribe} from './SensorLink';
 
+export const RECONNECT_DELAY_MS = 2000;
+
 export interface ConnectedSensor {
   deviceId: string;
   connection: SensorConnection;
@@ -13,6 +15,8 @@ export interface ConnectionManager {
   disconnect(): Promise<void>;
   /** Keeps the connection open until every returned function has been called. */
   retain(): Unsubscribe;
+  /** Connects to `deviceId`, and again after each drop, until the returned function is called. */
+  keepConnected(deviceId: string): Unsubscribe;
   getConnectedSensor(): ConnectedSensor | null;
   subscribe(listener: () => void): Unsubscribe;
 }
@@ -51,10 +55,51 @@ export function createConnectionManager(link: SensorLink): ConnectionManager {
     return connection;
   }
 
+  function subscribe(listener: () => void) {
+    listeners.add(listener);
+    return () => listeners.delete(listener);
+  }
+
+  function keepConnected(deviceId: string) {
+    let isActive = true;
+    let timer: ReturnType<typeof setTimeout> | undefined;
+
+    function connectIf(condition: () => boolean) {
+      mutex
+        .runExclusive(async () => {
+          if (isActive && condition()) {
+            await openConnection(deviceId);
+          }
+        })
+        .catch(scheduleReconnect);
+    }
+
+    function scheduleReconnect() {
+      clearTimeout(timer);
+      if (isActive && connectedSensor === null) {
+        // A capture may connect to another sensor meanwhile, which must not be closed.
+        timer = setTimeout(
+          () => connectIf(() => connectedSensor === null),
+          RECONNECT_DELAY_MS,
+        );
+      }
+    }
+
+    const unsubscribe = subscribe(scheduleReconnect);
+    connectIf(() => true);
+    return () => {
+      isActive = false;
+      clearTimeout(timer);
+      unsubscribe();
+    };
+  }
+
   return {
     connect: deviceId => mutex.runExclusive(() => openConnection(deviceId)),
     disconnect: () => mutex.runExclusive(closeConnection),
     getConnectedSensor: () => connectedSensor,
+    keepConnected,
+    subscribe,
     retain() {
       retainCount += 1;
       return () => {
@@ -65,10 +110,6 @@ export function createConnectionManager(link: SensorLink): ConnectionManager {
           }
         });
       };
-    },
-    subscribe(listener) {
-      listeners.add(listener);
-      return () => listeners.delete(listener);
     },
   };
 }

@@ -1,4 +1,8 @@
 import {CaptureScreen} from '../../screens/capture/CaptureScreen';
+import {RouteDetailScreen} from '../../screens/routes/RouteDetailScreen';
+import {RouteFormScreen} from '../../screens/routes/RouteFormScreen';
+import {RouteRunScreen} from '../../screens/routes/RouteRunScreen';
+import {RunPointScreen} from '../../screens/routes/RunPointScreen';
 import type {ScreenGroup} from '../types';
 
 export type RouteParams = {
@@ -11,4 +15,10 @@ export type RouteParams = {
   RunPoint: {routeRunId: string; pointId: string; startsCapture: boolean};
 };
 
-export const ROUTE_SCREENS: ScreenGroup<RouteParams> = {Capture: CaptureScreen};
+export const ROUTE_SCREENS: ScreenGroup<RouteParams> = {
+  Capture: CaptureScreen,
+  RouteDetail: RouteDetailScreen,
+  RouteForm: RouteFormScreen,
+  RouteRun: RouteRunScreen,
+  RunPoint: RunPointScreen,
+};

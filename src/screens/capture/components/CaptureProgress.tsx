@@ -16,7 +16,8 @@ interface Props {
   header: ReactNode;
   title: string;
   progress: number;
-  onCancel: () => void;
+  /** Absent once the capture is being saved. */
+  onCancel?: () => void;
 }
 
 export function CaptureProgress({
@@ -34,7 +35,8 @@ export function CaptureProgress({
           grow
           variant="secondary"
           label={t('common.cancel')}
-          onPress={onCancel}
+          disabled={!onCancel}
+          onPress={() => onCancel?.()}
         />
       }>
       <Column grow gap="lg" style={styles.content}>

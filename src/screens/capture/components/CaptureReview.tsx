@@ -1,75 +1,48 @@
 import RotateCcw from 'lucide-react-native/icons/rotate-ccw';
-import {useState, type ReactElement, type ReactNode} from 'react';
+import type {ReactElement, ReactNode} from 'react';
 import {useTranslation} from 'react-i18next';
-import {Banner, Button, ScreenLayout} from '../../../components/ui';
-import {listCountedReadings} from '../../../database/readings';
+import {AppText, Banner, Button, ScreenLayout} from '../../../components/ui';
 import type {PointContext} from '../../../database/tree';
-import type {NewReading} from '../../../domain/reading';
-import type {Point} from '../../../domain/records';
-import {useLiveQuery} from '../../../hooks/useLiveQuery';
-import {useMeasurementFormat} from '../../../hooks/useMeasurementFormat';
-import {joinParts, useFormat} from '../../../i18n/format';
 import type {VibrationDraft} from '../../../operations/prepareVibrationReading';
 import {VibrationPanels} from '../../analysis/components/VibrationPanels';
+import {DraftFindings} from '../../findings/components/DraftFindings';
 import {QualityBanners} from '../../shared/QualityBanners';
 import {ReadingSummary} from '../../shared/ReadingSummary';
 import {useCaptureDescription} from '../../shared/useCaptureDescription';
-import {useOperation} from '../../shared/useOperation';
-
-function useChangeDescription(point: Point, reading: NewReading) {
-  const {t} = useTranslation();
-  const {formatRelativeDay} = useFormat();
-  const {formatValue} = useMeasurementFormat();
-  const latestReadings = useLiveQuery(listCountedReadings, point.id, 2).data;
-  const previous = latestReadings?.find(({id}) => id !== reading.id);
-  if (!previous?.overall) {
-    return latestReadings && !previous ? t('capture.firstReading') : null;
-  }
-  const percent = Math.round(
-    ((reading.overall ?? 0) / previous.overall - 1) * 100,
-  );
-  const direction = percent > 0 ? 'Up' : 'Down';
-  return t(`capture.change${percent === 0 ? 'None' : direction}`, {
-    percent: Math.abs(percent),
-    value: `${formatValue(previous.overall, point)} (${formatRelativeDay(previous.takenAt)})`,
-  });
-}
+import type {DraftSaving} from '../useDraftSaving';
+import {useReviewCaption} from '../useReviewCaption';
 
 interface Props {
   header: ReactNode;
   pointContext: PointContext;
   draft: VibrationDraft;
+  saving: DraftSaving;
+  submitLabel: string;
   onRetake: () => void;
-  onSave: () => Promise<void>;
 }
 
 export function CaptureReview({
   header,
   pointContext,
-  draft,
+  draft: {reading, capture, spectra},
+  saving,
+  submitLabel,
   onRetake,
-  onSave,
 }: Props): ReactElement {
   const {t} = useTranslation();
-  const {run, isRunning} = useOperation();
-  const [saveError, setSaveError] = useState<string | null>(null);
-  const {reading, capture, spectra} = draft;
+  const caption = useReviewCaption(pointContext.point, reading);
+  const captureDescription = useCaptureDescription(reading);
   const isClean = reading.qualityFlags.length === 0;
-  const caption = joinParts([
-    useChangeDescription(pointContext.point, reading),
-    isClean && t('capture.clean'),
-    useCaptureDescription(reading),
-  ]);
   return (
     <ScreenLayout
       header={
         <>
           {header}
-          {saveError && (
+          {saving.errorMessage && (
             <Banner
               tone="alarm"
               title={t('capture.saveFailed')}
-              message={saveError}
+              message={saving.errorMessage}
             />
           )}
         </>
@@ -81,15 +54,15 @@ export function CaptureReview({
             variant={isClean ? 'secondary' : 'primary'}
             icon={RotateCcw}
             label={t('capture.retake')}
-            disabled={isRunning}
+            disabled={saving.isSaving}
             onPress={onRetake}
           />
           <Button
             grow={isClean}
             variant={isClean ? 'primary' : 'secondary'}
-            label={t(isClean ? 'common.save' : 'capture.saveAnyway')}
-            isBusy={isRunning}
-            onPress={() => run(onSave, setSaveError)}
+            label={isClean ? submitLabel : t('capture.saveAnyway')}
+            isBusy={saving.isSaving}
+            onPress={saving.save}
           />
         </>
       }>
@@ -99,12 +72,16 @@ export function CaptureReview({
         reading={reading}
         caption={caption}
       />
+      <DraftFindings reading={reading} />
       <VibrationPanels
         pointContext={pointContext}
         reading={reading}
         waveform={capture}
         spectra={spectra}
       />
+      <AppText variant="secondary" align="center">
+        {captureDescription}
+      </AppText>
     </ScreenLayout>
   );
 }

@@ -1,44 +1,58 @@
 import maxBy from 'lodash/maxBy';
 import Activity from 'lucide-react-native/icons/activity';
-import BluetoothOff from 'lucide-react-native/icons/bluetooth-off';
 import RotateCw from 'lucide-react-native/icons/rotate-cw';
 import {useState, type ReactElement, type ReactNode} from 'react';
 import {useTranslation} from 'react-i18next';
-import {Banner, Button, ScreenLayout, TextButton} from '../../../components/ui';
+import {Button, ListGroup, ScreenLayout} from '../../../components/ui';
 import {RPM_RANGE} from '../../../domain/fieldLimits';
+import type {Point} from '../../../domain/records';
 import {useBluetoothAccess} from '../../../hooks/useBluetoothAccess';
+import {useConnectedSensor} from '../../../hooks/useConnectedSensor';
 import {useSensorScan} from '../../../hooks/useSensorScan';
 import type {RememberedSensor} from '../../../redux/settings/slice';
 import {useAppSelector} from '../../../redux/store';
 import type {SensorErrorCode} from '../../../sensors/SensorLink';
+import {PointFacts} from '../../entry/components/PointFacts';
 import {useNumberValidator} from '../../shared/form/NumberField';
 import {BluetoothNotice} from './BluetoothNotice';
 import {
   CaptureSettingsPanel,
   type CaptureOptions,
 } from './CaptureSettingsPanel';
+import {SensorErrorBanner} from './SensorErrorBanner';
 import {SensorList} from './SensorList';
+import {SensorStatusRow} from './SensorStatusRow';
 
 interface Props {
   header: ReactNode;
+  point: Point;
   errorCode: SensorErrorCode | null;
   nominalRpm: number | null;
   options: CaptureOptions;
+  /** A button before Capture. It stays when Bluetooth is unavailable. */
+  secondaryButton?: ReactNode;
   onChangeOptions: (options: CaptureOptions) => void;
   onCapture: (sensor: RememberedSensor) => void;
 }
 
 export function CaptureSetup({
   header,
+  point,
   errorCode,
   nominalRpm,
   options,
+  secondaryButton,
   onChangeOptions,
   onCapture,
 }: Props): ReactElement {
   const {t} = useTranslation();
+  const isConnected = useConnectedSensor() !== null;
   const access = useBluetoothAccess();
-  const scan = useSensorScan('vibration', access === 'ready');
+  // Android refuses a sixth scan within 30 s, so a connected sensor starts none.
+  const [isChoosing, setIsChoosing] = useState(
+    !isConnected || errorCode !== null,
+  );
+  const scan = useSensorScan('vibration', access === 'ready' && isChoosing);
   const lastSensor = useAppSelector(
     state => state.settings.lastVibrationSensor,
   );
@@ -49,11 +63,10 @@ export function CaptureSetup({
     options.typedRpm,
   );
   const sensor = chosenSensor ?? lastSensor ?? maxBy(scan.sensors, 'rssiDbm');
-  const shownErrorCode = errorCode ?? scan.error?.code;
 
-  if (access !== 'ready') {
+  if (access !== 'ready' && !(access === 'checking' && isConnected)) {
     return (
-      <ScreenLayout header={header}>
+      <ScreenLayout header={header} footer={secondaryButton}>
         <BluetoothNotice access={access} />
       </ScreenLayout>
     );
@@ -62,33 +75,41 @@ export function CaptureSetup({
     <ScreenLayout
       header={header}
       footer={
-        <Button
-          grow
-          icon={errorCode ? RotateCw : Activity}
-          label={t(errorCode ? 'common.retry' : 'capture.capture')}
-          disabled={!sensor || rpmError !== undefined}
-          onPress={() =>
-            sensor && onCapture({deviceId: sensor.deviceId, name: sensor.name})
-          }
-        />
+        <>
+          {secondaryButton}
+          <Button
+            grow
+            icon={errorCode ? RotateCw : Activity}
+            label={t(errorCode ? 'common.retry' : 'capture.capture')}
+            disabled={!sensor || rpmError !== undefined}
+            onPress={() =>
+              sensor &&
+              onCapture({deviceId: sensor.deviceId, name: sensor.name})
+            }
+          />
+        </>
       }>
-      {shownErrorCode && (
-        <Banner
-          tone="alarm"
-          icon={BluetoothOff}
-          title={t(`capture.error.${shownErrorCode}.title`)}
-          message={t(`capture.error.${shownErrorCode}.hint`)}>
-          {!errorCode && (
-            <TextButton label={t('common.retry')} onPress={scan.restart} />
-          )}
-        </Banner>
+      {errorCode && <SensorErrorBanner code={errorCode} />}
+      {!errorCode && scan.error && (
+        <SensorErrorBanner code={scan.error.code} onRetry={scan.restart} />
       )}
-      <SensorList
-        sensors={scan.sensors}
-        lastSensor={lastSensor}
-        selectedId={sensor?.deviceId}
-        onSelect={setChosenSensor}
-      />
+      <PointFacts point={point} />
+      {isChoosing ? (
+        <SensorList
+          sensors={scan.sensors}
+          lastSensor={lastSensor}
+          selectedId={sensor?.deviceId}
+          onSelect={setChosenSensor}
+        />
+      ) : (
+        <ListGroup>
+          <SensorStatusRow
+            access={access}
+            sensor={lastSensor}
+            onChange={() => setIsChoosing(true)}
+          />
+        </ListGroup>
+      )}
       <CaptureSettingsPanel
         options={options}
         onChange={onChangeOptions}
