@@ -1,10 +1,12 @@
-import {and, desc, eq, sql, type SQL} from 'drizzle-orm';
+import {and, desc, eq, max, sql, type SQL} from 'drizzle-orm';
 import {alias} from 'drizzle-orm/sqlite-core';
 import type {Node, Point, Site} from '../domain/records';
 import {
   buildSiteTree,
+  buildTreePoints,
   type PointWithReading,
   type SiteTree,
+  type TreePoint,
 } from '../domain/tree';
 import type {Connection} from './database';
 import {isCountedReading} from './readings';
@@ -39,12 +41,24 @@ export async function listPointsWithReading(
     .where(filter);
 }
 
+async function listNodes(connection: Connection, siteId: string) {
+  return connection.select().from(nodes).where(eq(nodes.siteId, siteId));
+}
+
+/** Returns the site's areas and assets without points, so every status is `noData`. */
+export async function getNodeTree(
+  connection: Connection,
+  siteId: string,
+): Promise<SiteTree> {
+  return buildSiteTree(await listNodes(connection, siteId), []);
+}
+
 export async function getSiteTree(
   connection: Connection,
   siteId: string,
 ): Promise<SiteTree> {
   return buildSiteTree(
-    await connection.select().from(nodes).where(eq(nodes.siteId, siteId)),
+    await listNodes(connection, siteId),
     await listPointsWithReading(connection, eq(points.siteId, siteId)),
   );
 }
@@ -88,4 +102,41 @@ export async function findPointContext(
   const asset = areas?.pop();
   const site = await findRecord(connection, 'site', point.siteId);
   return areas && asset && site ? {point, asset, areas, site} : null;
+}
+
+export interface AssetContext {
+  asset: Node;
+  areas: Node[];
+  site: Site;
+  treePoints: TreePoint[];
+}
+
+/** Returns null if the asset is deleted, hidden by a deleted area or not on the phone. */
+export async function findAssetContext(
+  connection: Connection,
+  assetId: string,
+): Promise<AssetContext | null> {
+  const areas = await findNodePath(connection, assetId);
+  const asset = areas?.pop();
+  const site = asset && (await findRecord(connection, 'site', asset.siteId));
+  if (!areas || !asset || !site) {
+    return null;
+  }
+  const treePoints = buildTreePoints(
+    asset,
+    await listPointsWithReading(connection, eq(points.assetId, assetId)),
+  );
+  return {asset, areas, site, treePoints};
+}
+
+/** Returns the `sortIndex` that puts a point after the asset's other points. */
+export async function getNextSortIndex(
+  connection: Connection,
+  assetId: string,
+): Promise<number> {
+  const [{maxSortIndex}] = await connection
+    .select({maxSortIndex: max(points.sortIndex)})
+    .from(points)
+    .where(eq(points.assetId, assetId));
+  return (maxSortIndex ?? -1) + 1;
 }

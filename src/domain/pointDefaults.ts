@@ -1,3 +1,4 @@
+import type {PointFields} from './pointValues';
 import type {CreateBodies, Site, Technique} from './records';
 import type {Limits} from './status';
 import {STORED_UNITS} from './units';
@@ -24,6 +25,23 @@ export function getDefaultLimits(
   return {warn, alarm, lowWarn: null, lowAlarm: null};
 }
 
+export function getDefaultPointFields(
+  site: Pick<Site, 'alarmDefaults'>,
+  technique: Technique,
+): Omit<PointFields, 'name'> {
+  return {
+    ...getDefaultLimits(site, technique),
+    technique,
+    axis: technique === 'vibration' ? 'H' : 'none',
+    unit: STORED_UNITS[technique],
+    fmax: null,
+    lines: null,
+    rpm: null,
+    bearing: null,
+    locationNote: null,
+  };
+}
+
 /** Returns the create body of a point. Fields of `input` override the defaults. */
 export function buildNewPoint(
   site: Pick<Site, 'id' | 'alarmDefaults'>,
@@ -31,17 +49,10 @@ export function buildNewPoint(
   input: NewPointInput,
 ): NewPoint {
   return {
+    ...getDefaultPointFields(site, input.technique),
     siteId: site.id,
     assetId: asset.id,
-    axis: input.technique === 'vibration' ? 'H' : 'none',
-    unit: STORED_UNITS[input.technique],
-    ...getDefaultLimits(site, input.technique),
     adHoc: false,
-    fmax: null,
-    lines: null,
-    rpm: null,
-    bearing: null,
-    locationNote: null,
     baselineReadingId: null,
     sortIndex: 0,
     ...input,

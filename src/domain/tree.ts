@@ -61,6 +61,22 @@ export function flattenTree(treeNodes: TreeNode[]): TreeNode[] {
   ]);
 }
 
+/** Returns the points of `asset` that are not deleted, in order and with their status. */
+export function buildTreePoints(
+  asset: Node,
+  points: PointWithReading[],
+): TreePoint[] {
+  return points
+    .filter(({point}) => point.deletedAt === null)
+    .map(({point, latestReading}) => ({
+      point,
+      latestReading,
+      asset,
+      status: getPointStatus(point, latestReading),
+    }))
+    .sort(comparePoints);
+}
+
 /** Descendants of a deleted node are unreachable from the roots, which hides them. */
 export function buildSiteTree(
   nodes: Node[],
@@ -70,10 +86,7 @@ export function buildSiteTree(
     nodes.filter(node => node.deletedAt === null),
     node => node.parentId ?? ROOT_KEY,
   );
-  const pointsByAsset = groupBy(
-    points.filter(({point}) => point.deletedAt === null),
-    ({point}) => point.assetId,
-  );
+  const pointsByAsset = groupBy(points, ({point}) => point.assetId);
 
   function buildChildren(parentKey: string): TreeNode[] {
     return (nodesByParent[parentKey] ?? []).sort(compareNodes).map(buildNode);
@@ -81,14 +94,7 @@ export function buildSiteTree(
 
   function buildNode(node: Node): TreeNode {
     const children = buildChildren(node.id);
-    const ownPoints = (pointsByAsset[node.id] ?? [])
-      .map(({point, latestReading}) => ({
-        point,
-        latestReading,
-        asset: node,
-        status: getPointStatus(point, latestReading),
-      }))
-      .sort(comparePoints);
+    const ownPoints = buildTreePoints(node, pointsByAsset[node.id] ?? []);
     return {
       node,
       children,

@@ -16,7 +16,7 @@ import type {TransferParams} from './groups/transfer';
 
 export type TabParamList = {
   Home: undefined;
-  Tree: {status?: ConditionStatus | null} | undefined;
+  Tree: {status?: ConditionStatus; focusSearch?: boolean} | undefined;
   Routes: undefined;
   Actions: undefined;
 };

@@ -1,5 +1,7 @@
+import {useNavigation} from '@react-navigation/native';
 import CloudOff from 'lucide-react-native/icons/cloud-off';
 import Factory from 'lucide-react-native/icons/factory';
+import Plus from 'lucide-react-native/icons/plus';
 import type {ReactElement, ReactNode} from 'react';
 import {useTranslation} from 'react-i18next';
 import {
@@ -9,7 +11,7 @@ import {
 } from '../../components/ui';
 import type {Site} from '../../domain/records';
 import {useErrorMessage} from '../../hooks/useErrorMessage';
-import {useSession} from '../../hooks/useSession';
+import {usePermission, useSession} from '../../hooks/useSession';
 import {useSiteSelection} from '../../hooks/useSite';
 import {useSyncStatus} from '../../hooks/useSyncStatus';
 
@@ -32,6 +34,25 @@ function FirstLoadPlaceholder() {
   );
 }
 
+function NoSitePlaceholder() {
+  const {t} = useTranslation();
+  const navigation = useNavigation();
+  const canCreateSite = usePermission('manageSites');
+  const action = {
+    label: t('home.createSite'),
+    icon: Plus,
+    onPress: () => navigation.navigate('SiteForm', {}),
+  };
+  return (
+    <EmptyPlaceholder
+      icon={Factory}
+      title={t('home.noSite')}
+      message={t(canCreateSite ? 'home.createSiteHint' : 'home.noSiteHint')}
+      action={canCreateSite ? action : undefined}
+    />
+  );
+}
+
 interface Props {
   /** Shown while there is no site to show. */
   header: ReactNode;
@@ -40,22 +61,13 @@ interface Props {
 
 /** The first-load and no-site states of a screen about the selected site. */
 export function SiteScreen({header, children}: Props): ReactElement {
-  const {t} = useTranslation();
   const {site, isLoading} = useSiteSelection();
   if (site && !isLoading) {
     return children(site);
   }
   return (
     <ScreenLayout header={header}>
-      {isLoading ? (
-        <FirstLoadPlaceholder />
-      ) : (
-        <EmptyPlaceholder
-          icon={Factory}
-          title={t('home.noSite')}
-          message={t('home.noSiteHint')}
-        />
-      )}
+      {isLoading ? <FirstLoadPlaceholder /> : <NoSitePlaceholder />}
     </ScreenLayout>
   );
 }
