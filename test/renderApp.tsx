@@ -26,11 +26,21 @@ export async function typeText(label, text) {
   fireEvent.changeText(await screen.findByLabelText(label), text);
 }
 
+/** Expands a node of the Tree, unless it is already expanded. */
+export async function expandNode(name) {
+  const row = await screen.findByRole('button', {
+    name: new RegExp(`^${name},`),
+  });
+  if (!row.props.accessibilityState.expanded) {
+    fireEvent.press(row);
+  }
+}
+
 export async function openPoint(
   assetName = 'Cooling pump',
   pointName = 'Motor DE H',
 ) {
   await pressControl('Tree', 'tab');
-  await pressControl(new RegExp(`^${assetName},`));
+  await expandNode(assetName);
   await pressControl(new RegExp(`^${pointName},`));
 }

@@ -57,12 +57,22 @@ export class Phone {
     await this.getText(/^Synced/).waitFor();
   }
 
+  /** Expands a node of the Tree, unless it is already expanded. */
+  async expandNode(name: string): Promise<void> {
+    const row = this.getControl(new RegExp(`^${name},`)).and(
+      this.page.locator('[aria-expanded]'),
+    );
+    if ((await row.getAttribute('aria-expanded')) === 'false') {
+      await row.click();
+    }
+  }
+
   async openPoint(
     assetName = 'Cooling pump',
     pointName = 'Motor DE H',
   ): Promise<void> {
     await this.pressControl('Tree', 'tab');
-    await this.pressControl(new RegExp(`^${assetName},`));
+    await this.expandNode(assetName);
     await this.pressControl(new RegExp(`^${pointName},`));
   }
 }

@@ -23,8 +23,10 @@ export type PointFields = Limits &
     | 'locationNote'
   >;
 
-export interface PointValues
-  extends Omit<PointFields, 'bearing' | 'locationNote'> {
+export interface PointValues extends Omit<
+  PointFields,
+  'bearing' | 'locationNote'
+> {
   /** True if `rpm` and `bearing` override the asset's. */
   hasOwnMachineData: boolean;
   bearing: PartialBearing;
@@ -57,7 +59,8 @@ export function getPointFields(values: PointValues): PointFields {
     name: values.name.trim(),
     technique,
     axis: isVibration ? values.axis : 'none',
-    unit: technique === 'process' ? values.unit.trim() : STORED_UNITS[technique],
+    unit:
+      technique === 'process' ? values.unit.trim() : STORED_UNITS[technique],
     fmax: isVibration ? values.fmax : null,
     lines: isVibration ? values.lines : null,
     rpm: hasOwnMachineData ? values.rpm : null,

@@ -43,7 +43,9 @@ export function AssetFormScreen({
               onSubmit={({fields, templatePoints}) =>
                 createAsset(session, site, fields, templatePoints)
               }
-              onSaved={({id}) => navigation.replace('AssetDetail', {assetId: id})}
+              onSaved={({id}) =>
+                navigation.replace('AssetDetail', {assetId: id})
+              }
             />
           )}
         </SiteScreen>

@@ -26,8 +26,12 @@ export function DuplicateAssetScreen({
               subtitle={t('assets.copiesPoints', {count: points.length})}
               siteId={site.id}
               asset={{...asset, id: undefined, name, tagCode: null}}
-              onSubmit={({fields}) => createAsset(session, site, fields, points)}
-              onSaved={({id}) => navigation.replace('AssetDetail', {assetId: id})}
+              onSubmit={({fields}) =>
+                createAsset(session, site, fields, points)
+              }
+              onSaved={({id}) =>
+                navigation.replace('AssetDetail', {assetId: id})
+              }
             />
           );
         }}

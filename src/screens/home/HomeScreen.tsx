@@ -3,6 +3,7 @@ import {ScreenLayout} from '../../components/ui';
 import {getSiteTree} from '../../database/tree';
 import {useLiveQuery} from '../../hooks/useLiveQuery';
 import {AttentionSection} from '../attention/components/AttentionSection';
+import {DueRoutes, RouteHero} from '../routes/components/HomeRoutes';
 import {AsyncContent} from '../shared/AsyncContent';
 import {NoAssetsPlaceholder} from '../shared/NoAssetsPlaceholder';
 import {SiteScreen} from '../shared/SiteScreen';
@@ -21,8 +22,10 @@ function SiteOverview({siteId}: {siteId: string}) {
             <NoAssetsPlaceholder />
           ) : (
             <>
+              <RouteHero siteId={siteId} />
               <CountTiles siteId={siteId} tree={tree} />
               <AttentionSection tree={tree} />
+              <DueRoutes siteId={siteId} />
             </>
           )
         }

@@ -29,7 +29,8 @@ function UnitField({point}: {point: Pick<Point, 'technique' | 'unit'>}) {
       />
     );
   }
-  const isConvertible = technique === 'vibration' || technique === 'temperature';
+  const isConvertible =
+    technique === 'vibration' || technique === 'temperature';
   return (
     <FieldFrame
       label={t('assets.unit')}

@@ -1,67 +1,112 @@
 import {useNavigation} from '@react-navigation/native';
-import ChevronDown from 'lucide-react-native/icons/chevron-down';
-import ChevronRight from 'lucide-react-native/icons/chevron-right';
+import Info from 'lucide-react-native/icons/info';
+import Plus from 'lucide-react-native/icons/plus';
 import type {ReactElement} from 'react';
 import {useTranslation} from 'react-i18next';
-import {View} from 'react-native';
-import {getAssetIcon, Icon, ListRow, StatusBadge} from '../../../components/ui';
-import {joinParts, useFormat} from '../../../i18n/format';
-import {SPACING} from '../../../theme';
-import {PointRow} from '../../shared/PointRow';
+import {StyleSheet, View} from 'react-native';
+import {AppText, Row, TextButton} from '../../../components/ui';
+import {usePermission} from '../../../hooks/useSession';
+import {SIZES, SPACING} from '../../../theme';
 import type {TreeRow} from '../treeRows';
+import type {TreeMenus} from '../useTreeMenus';
+import {MenuRow} from './MenuRow';
+import {NodeRow} from './NodeRow';
+import {TreePointRow} from './TreePointRow';
 
 const MAX_INDENT_DEPTH = 3;
 
 interface Props {
   row: TreeRow;
-  onToggle: (nodeId: string) => void;
+  /** Set while the user edits the tree. */
+  menus: TreeMenus | undefined;
+  onExpand: (nodeId: string, isExpanded: boolean) => void;
 }
 
-export function TreeRowItem({row, onToggle}: Props): ReactElement {
+function AssetLinks({assetId}: {assetId: string}) {
   const {t} = useTranslation();
-  const {formatNumber} = useFormat();
   const navigation = useNavigation();
-  const indent = Math.min(row.depth, MAX_INDENT_DEPTH) * SPACING.md;
-  if (row.kind === 'point') {
-    return (
-      <PointRow
-        treePoint={row.treePoint}
-        leading={<View style={{width: indent}} />}
-        onPress={() => navigation.navigate('PointDetail', {pointId: row.id})}
-      />
-    );
-  }
-  const {node, status, assetCount, pointCount} = row.treeNode;
-  const subtitleParts =
-    node.kind === 'area'
-      ? [
-          t('common.assetCount', {count: assetCount}),
-          t('common.pointCount', {count: pointCount}),
-        ]
-      : [
-          node.tagCode,
-          node.rpm === null
-            ? t('common.assetType.static')
-            : t('common.rpm', {value: formatNumber(node.rpm)}),
-        ];
   return (
-    <ListRow
-      aria-expanded={row.isExpanded}
-      leading={
-        <View
-          style={{marginLeft: indent - SPACING.xs, marginRight: -SPACING.xs}}>
-          <Icon
-            icon={row.isExpanded ? ChevronDown : ChevronRight}
-            color="textSecondary"
-          />
-        </View>
-      }
-      icon={node.kind === 'asset' ? getAssetIcon(node) : undefined}
-      title={node.name}
-      subtitle={joinParts(subtitleParts)}
-      trailing={<StatusBadge status={status} />}
-      trailingLabel={t(`common.status.${status}`)}
-      onPress={() => onToggle(node.id)}
-    />
+    <Row wrap style={styles.links}>
+      <TextButton
+        icon={Info}
+        label={t('tree.assetDetails')}
+        onPress={() => navigation.navigate('AssetDetail', {assetId})}
+      />
+      {usePermission('editTree') && (
+        <TextButton
+          icon={Plus}
+          label={t('assets.addPoint')}
+          onPress={() => navigation.navigate('PointForm', {assetId})}
+        />
+      )}
+    </Row>
   );
 }
+
+function EmptyAreaRow({areaId}: {areaId: string}) {
+  const {t} = useTranslation();
+  const navigation = useNavigation();
+  return (
+    <Row wrap style={styles.links}>
+      {usePermission('editTree') ? (
+        <TextButton
+          icon={Plus}
+          label={t('tree.addAssetHere')}
+          onPress={() => navigation.navigate('AssetForm', {parentId: areaId})}
+        />
+      ) : (
+        <AppText variant="secondary">{t('tree.emptyArea')}</AppText>
+      )}
+    </Row>
+  );
+}
+
+function RowContent({row, menus, onExpand}: Props) {
+  switch (row.kind) {
+    case 'assetLinks':
+      return <AssetLinks assetId={row.asset.id} />;
+    case 'emptyArea':
+      return <EmptyAreaRow areaId={row.area.id} />;
+    case 'point':
+      return (
+        <TreePointRow
+          treePoint={row.treePoint}
+          menuItems={menus?.listPointItems(row.treePoint.point)}
+        />
+      );
+    case 'node': {
+      const {treeNode, isExpanded} = row;
+      const {node} = treeNode;
+      const menuItems =
+        node.kind === 'area'
+          ? menus?.listAreaItems(treeNode)
+          : menus?.listAssetItems(node);
+      return (
+        <MenuRow name={node.name} items={menuItems}>
+          <NodeRow
+            treeNode={treeNode}
+            isExpanded={isExpanded}
+            hidesStatus={menus !== undefined}
+            onPress={() => onExpand(node.id, !isExpanded)}
+          />
+        </MenuRow>
+      );
+    }
+  }
+}
+
+export function TreeRowItem(props: Props): ReactElement {
+  const {kind, depth} = props.row;
+  // A row without a chevron is indented one step further.
+  const stepCount =
+    Math.min(depth, MAX_INDENT_DEPTH) + (kind === 'node' ? 0 : 1);
+  return (
+    <View style={{paddingLeft: stepCount * SPACING.md}}>
+      <RowContent {...props} />
+    </View>
+  );
+}
+
+const styles = StyleSheet.create({
+  links: {minHeight: SIZES.touchTarget, rowGap: 0, columnGap: SPACING.xl},
+});
