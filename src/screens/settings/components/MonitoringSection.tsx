@@ -24,7 +24,7 @@ export function MonitoringSection(): ReactElement | null {
   const {run} = useOperation();
   const canSetLimits = usePermission('setLimits');
   const canToggleDiagnostics = usePermission('toggleDiagnostics');
-  if (sites.length === 0 || !canSetLimits || !canToggleDiagnostics) {
+  if (!canSetLimits || !canToggleDiagnostics) {
     return null;
   }
   return (
