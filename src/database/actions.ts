@@ -7,8 +7,9 @@ import {
   ne,
   type SQL,
 } from 'drizzle-orm';
+import sortBy from 'lodash/sortBy';
 import {sortActions, type ActionStatus} from '../domain/actions';
-import type {Action} from '../domain/records';
+import type {Action, UpdateBodies} from '../domain/records';
 import type {Connection} from './database';
 import {actions, droppedEdits, evidence, nodes} from './schema';
 
@@ -19,7 +20,13 @@ export interface ActionSummary extends Action {
   evidenceCount: number;
   waitingEvidenceCount: number;
   failedEvidenceCount: number;
-  droppedEditCount: number;
+}
+
+/** An edit of this user that lost to a later edit. */
+export interface DroppedEdit {
+  mutationId: string;
+  changes: UpdateBodies['action'];
+  action: Action;
 }
 
 const isUnclosed = ne(actions.status, 'closed');
@@ -41,10 +48,6 @@ async function listActionSummaries(
       evidenceCount: countEvidence(isNull(evidence.deletedAt)),
       waitingEvidenceCount: countEvidence(ne(evidence.syncState, 'synced')),
       failedEvidenceCount: countEvidence(eq(evidence.syncState, 'failed')),
-      droppedEditCount: connection.$count(
-        droppedEdits,
-        eq(droppedEdits.actionId, actions.id),
-      ),
     })
     .from(actions)
     .leftJoin(nodes, eq(nodes.id, actions.assetId))
@@ -110,4 +113,17 @@ export async function countActionsByStatus(
     counts[status] = actionCount;
   }
   return counts;
+}
+
+export async function listDroppedEdits(
+  connection: Connection,
+  siteId: string,
+): Promise<DroppedEdit[]> {
+  const {mutationId, changes} = droppedEdits;
+  const edits = await connection
+    .select({mutationId, changes, action: actions})
+    .from(droppedEdits)
+    .innerJoin(actions, eq(actions.id, droppedEdits.actionId))
+    .where(and(eq(droppedEdits.siteId, siteId), isNull(actions.deletedAt)));
+  return sortBy(edits, edit => edit.changes.updatedAt);
 }

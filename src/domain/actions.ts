@@ -1,9 +1,11 @@
 import {format} from 'date-fns/format';
 import orderBy from 'lodash/orderBy';
-import type {Action, Finding, Status} from './records';
+import type {Action, Finding, Role, Status, UpdateBodies} from './records';
+import {hasPermission} from './roles';
 
 export type Priority = Action['priority'];
 export type ActionStatus = Action['status'];
+export type ActionChanges = Omit<UpdateBodies['action'], 'updatedAt'>;
 
 /** The server enforces the same value. */
 export const MAX_EVIDENCE_COUNT = 10;
@@ -70,4 +72,27 @@ export function sortActions<
     ],
     ['desc', 'desc', 'asc', 'asc'],
   );
+}
+
+/** Closing, reopening and the closing note need `closeAction`, as on the server. */
+export function canApplyChanges(
+  role: Role,
+  action: Pick<Action, 'status'>,
+  changes: ActionChanges,
+): boolean {
+  const involvesClosed = [action.status, changes.status].includes('closed');
+  const affectsClosing = 'status' in changes || 'closingNote' in changes;
+  return (
+    !(involvesClosed && affectsClosing) || hasPermission(role, 'closeAction')
+  );
+}
+
+/** An edit must be later than the row that it changes, even if the phone's clock is behind. */
+export function getEditTimestamp(
+  action: Pick<Action, 'updatedAt'>,
+  currentTimestamp: string,
+): string {
+  return new Date(
+    Math.max(Date.parse(currentTimestamp), Date.parse(action.updatedAt) + 1),
+  ).toISOString();
 }
