@@ -1,6 +1,13 @@
 import {format} from 'date-fns/format';
 import orderBy from 'lodash/orderBy';
-import type {Action, Finding, Role, Status, UpdateBodies} from './records';
+import type {
+  Action,
+  Finding,
+  Role,
+  Status,
+  SyncState,
+  UpdateBodies,
+} from './records';
 import {hasPermission} from './roles';
 
 export type Priority = Action['priority'];
@@ -17,6 +24,12 @@ export const ACTION_STATUSES: ActionStatus[] = [
   'in_progress',
   'closed',
 ];
+
+const NEXT_STATUSES: Record<ActionStatus, ActionStatus[]> = {
+  open: ['closed', 'in_progress'],
+  in_progress: ['open', 'closed'],
+  closed: ['open'],
+};
 
 const PRIORITY_BY_STATUS: Record<Status, Priority> = {
   ok: 'medium',
@@ -95,4 +108,28 @@ export function getEditTimestamp(
   return new Date(
     Math.max(Date.parse(currentTimestamp), Date.parse(action.updatedAt) + 1),
   ).toISOString();
+}
+
+/** Returns the statuses to which `role` may move the action. The last is the usual next step. */
+export function listNextStatuses(
+  role: Role,
+  action: Pick<Action, 'status'>,
+): ActionStatus[] {
+  return NEXT_STATUSES[action.status].filter(status =>
+    canApplyChanges(role, action, {status}),
+  );
+}
+
+/** Returns the sync state of an action and its evidence together. */
+export function getOverallSyncState(action: {
+  syncState: SyncState;
+  waitingEvidenceCount: number;
+  failedEvidenceCount: number;
+}): SyncState {
+  if (action.failedEvidenceCount > 0) {
+    return 'failed';
+  }
+  return action.syncState === 'synced' && action.waitingEvidenceCount > 0
+    ? 'local'
+    : action.syncState;
 }

@@ -1,6 +1,5 @@
-import {useEffect} from 'react';
 import {useSessionLoad, type AsyncResult} from '../../hooks/useLiveQuery';
-import {useSession} from '../../hooks/useSession';
+import {useRetryAfterSync} from '../../hooks/useRetryAfterSync';
 import {ensureMediaFile} from '../../sync/media';
 import type {Session} from '../../sync/session';
 
@@ -9,24 +8,12 @@ async function loadPhotoUri(session: Session, siteId: string, key: string) {
   return session.fileStore.getUri(name);
 }
 
-/** Downloads the photo unless it is on the phone. A failed download repeats after the next sync. */
+/** Downloads the photo unless it is on the phone. */
 export function usePhotoUri(
   siteId: string,
   mediaKey: string,
 ): AsyncResult<string> {
-  const {syncLoop} = useSession();
   const result = useSessionLoad(loadPhotoUri, siteId, mediaKey);
-  const {error, retry} = result;
-  useEffect(() => {
-    if (!error) {
-      return;
-    }
-    return syncLoop.subscribe(() => {
-      const status = syncLoop.getStatus();
-      if (status.isOnline && !status.isSyncing && !status.error) {
-        retry();
-      }
-    });
-  }, [syncLoop, error, retry]);
+  useRetryAfterSync(result);
   return result;
 }

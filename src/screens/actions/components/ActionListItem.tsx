@@ -12,7 +12,9 @@ import {
   Touchable,
 } from '../../../components/ui';
 import type {ActionSummary} from '../../../database/actions';
+import {getOverallSyncState} from '../../../domain/actions';
 import {joinParts, useFormat} from '../../../i18n/format';
+import {SyncStateLabel} from '../../sync/components/SyncStateLabel';
 import {useScheduleDetail} from '../useScheduleDetail';
 import {PriorityBadge} from './ActionBadges';
 
@@ -26,12 +28,16 @@ export function ActionListItem({
   const {formatRelativeDay} = useFormat();
   const navigation = useNavigation();
   const schedule = useScheduleDetail(action);
+  const syncState = getOverallSyncState(action);
   const label = [
     action.title,
     action.assetName,
     t(`actions.priority.${action.priority}`),
     `${schedule.label} ${schedule.value}`,
-  ].join(', ');
+    syncState !== 'synced' && t(`common.syncState.${syncState}`),
+  ]
+    .filter(Boolean)
+    .join(', ');
   return (
     <Touchable
       label={label}
@@ -50,6 +56,11 @@ export function ActionListItem({
           </Column>
           <PriorityBadge priority={action.priority} />
         </Row>
+        {syncState !== 'synced' && (
+          <Row>
+            <SyncStateLabel syncState={syncState} />
+          </Row>
+        )}
         <Divider />
         <DetailGrid
           details={[
