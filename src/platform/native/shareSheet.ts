@@ -1,4 +1,5 @@
 import {CachesDirectoryPath, mkdir} from '@dr.pogodin/react-native-fs';
+import deburr from 'lodash/deburr';
 import Share from 'react-native-share';
 import type {ShareSheet} from '../ShareSheet';
 import {deleteIfPresent, writeBytes} from './fileStore';
@@ -11,7 +12,7 @@ export const shareSheet: ShareSheet = {
     // The receiving app reads the file after the sheet closes, so it stays until the next share.
     await deleteIfPresent(SHARE_DIRECTORY);
     await mkdir(SHARE_DIRECTORY);
-    const path = `${SHARE_DIRECTORY}/${name.replace(/[^\w.-]+/g, '-')}`;
+    const path = `${SHARE_DIRECTORY}/${deburr(name).replace(/[^\w.-]+/g, '-')}`;
     await writeBytes(path, bytes);
     await Share.open({
       url: `file://${path}`,

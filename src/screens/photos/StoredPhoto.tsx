@@ -40,6 +40,7 @@ export function StoredPhoto({
       {uri ? (
         <Image
           accessible
+          role="img"
           aria-label={label}
           source={{uri}}
           resizeMode={resizeMode}
