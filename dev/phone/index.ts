@@ -23,7 +23,7 @@ const sensorLink: SensorLink = {
     ),
   scan(kind, listener) {
     const stopFunctions = [
-      nativeLink.scan(kind, listener),
+      nativeLink.scan(kind, {...listener, onError: console.warn}),
       simulatedLink.scan(kind, listener),
     ];
     return () => stopFunctions.forEach(stopScan => stopScan());

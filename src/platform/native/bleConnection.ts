@@ -58,9 +58,11 @@ export async function connectVibrationSensor(
 ): Promise<SensorConnection> {
   const device = await openLink(manager, deviceId);
   const listeners = new Set<ConnectionListener>();
+  let isConnected = true;
 
   // A drop can be reported by the monitor twice and by the disconnect event.
   const handleDisconnect = once(() => {
+    isConnected = false;
     subscriptions.forEach(subscription => subscription.remove());
     listeners.forEach(listener => listener.onDisconnect());
   });
@@ -84,6 +86,13 @@ export async function connectVibrationSensor(
     bytes => bytes.at(0) ?? null,
     () => null,
   );
+  if (!isConnected) {
+    await closeLink(device);
+    throw new SensorError(
+      'disconnected',
+      `link to ${deviceId} dropped during setup`,
+    );
+  }
 
   return {
     batteryPercent,

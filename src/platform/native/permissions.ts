@@ -25,12 +25,13 @@ function listSystemPermissions(permission: DevicePermission): Permission[] {
     : [ANDROID.ACCESS_FINE_LOCATION];
 }
 
-function areGranted(statuses: Record<string, PermissionStatus>): boolean {
-  return Object.values(statuses).every(status => status === RESULTS.GRANTED);
-}
-
 async function checkPermission(permission: DevicePermission): Promise<boolean> {
-  return areGranted(await checkMultiple(listSystemPermissions(permission)));
+  const statuses = await checkMultiple(listSystemPermissions(permission));
+  // A device without Bluetooth has nothing to grant, and the sensor link reports it as unsupported.
+  const isAccepted = (status: PermissionStatus) =>
+    status === RESULTS.GRANTED ||
+    (permission === 'bluetooth' && status === RESULTS.UNAVAILABLE);
+  return Object.values(statuses).every(isAccepted);
 }
 
 export const permissions: Permissions = {
