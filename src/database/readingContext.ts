@@ -1,11 +1,14 @@
+import {eq} from 'drizzle-orm';
 import type {Reading} from '../domain/records';
 import type {Connection} from './database';
 import {findRecord} from './records';
+import {members} from './schema';
 import {findPointContext, type PointContext} from './tree';
 
 export interface ReadingContext {
   reading: Reading;
   pointContext: PointContext;
+  authorName: string | null;
 }
 
 /** Returns null if the reading or its point is deleted or not on the phone. */
@@ -18,5 +21,15 @@ export async function findReadingContext(
     return null;
   }
   const pointContext = await findPointContext(connection, reading.pointId);
-  return pointContext && {reading, pointContext};
+  const [author] = await connection
+    .select()
+    .from(members)
+    .where(eq(members.id, reading.userId));
+  return (
+    pointContext && {
+      reading,
+      pointContext,
+      authorName: author?.displayName ?? null,
+    }
+  );
 }

@@ -1,33 +1,33 @@
-import {useState, type ReactElement, type ReactNode} from 'react';
-import {useWindowDimensions, View} from 'react-native';
-import Svg, {G, Line, Text, type TextProps} from 'react-native-svg';
-import {SPACING, TEXT_STYLES, useTheme} from '../../theme';
-
-export const TICK_CHARACTER_WIDTH = 6.6;
+import {useId, useState, type ReactElement, type ReactNode} from 'react';
+import {StyleSheet, useWindowDimensions, View} from 'react-native';
+import Svg, {
+  ClipPath,
+  Defs,
+  G,
+  Line,
+  Rect,
+  Text,
+  type TextProps,
+} from 'react-native-svg';
+import {SIZES, SPACING, TEXT_STYLES, useTheme} from '../../theme';
+import {createScale, type Axis} from './axes';
+import {ChartGestures, type ChartInteraction} from './ChartGestures';
+import {estimateTextWidth, layOutTickLabels} from './labels';
 
 const X_AXIS_HEIGHT = 22;
 const RIGHT_MARGIN = 6;
 
-export interface Tick {
-  value: number;
-  label: string;
-}
-
-export interface PlotArea {
+export interface Plot {
+  /** The width of the whole chart, margins included. */
+  width: number;
   left: number;
   right: number;
   top: number;
   bottom: number;
-}
-
-export interface Plot extends PlotArea {
+  /** A `clipPath` value that cuts a trace off at the plot's edges. */
+  clipPath: string;
   scaleX: (value: number) => number;
   scaleY: (value: number) => number;
-}
-
-export interface Axis {
-  domain: [number, number];
-  ticks: Tick[];
 }
 
 export function ChartText(props: TextProps): ReactElement {
@@ -40,11 +40,6 @@ export function ChartText(props: TextProps): ReactElement {
   );
 }
 
-function createScale([min, max]: [number, number], start: number, end: number) {
-  return (value: number) =>
-    start + ((value - min) / (max - min)) * (end - start);
-}
-
 interface Props {
   /** Describes the chart for screen readers. */
   summary: string;
@@ -52,6 +47,10 @@ interface Props {
   topMargin?: number;
   xAxis: Axis;
   yAxis: Axis;
+  hasGrid?: boolean;
+  interaction?: ChartInteraction;
+  /** Drawn on a surface of its own, so that a change does not repaint the traces. */
+  renderOverlay?: (plot: Plot) => ReactNode;
   children: (plot: Plot) => ReactNode;
 }
 
@@ -62,24 +61,41 @@ export function ChartFrame({
   topMargin = 8,
   xAxis,
   yAxis,
+  hasGrid = true,
+  interaction,
+  renderOverlay,
   children,
 }: Props): ReactElement {
   const {colors} = useTheme();
+  const clipId = useId();
   // The first render assumes a surface between the gutters.
   const [width, setWidth] = useState(
-    useWindowDimensions().width - 4 * SPACING.lg,
+    Math.min(useWindowDimensions().width, SIZES.maxContentWidth) -
+      4 * SPACING.lg,
   );
-  const labelLength = Math.max(...yAxis.ticks.map(tick => tick.label.length));
-  const area = {
-    left: labelLength * TICK_CHARACTER_WIDTH + SPACING.sm,
-    right: width - RIGHT_MARGIN,
+  const left =
+    Math.max(...yAxis.ticks.map(({label}) => estimateTextWidth(label))) +
+    SPACING.sm;
+  const right = width - RIGHT_MARGIN;
+  const bottom = height - X_AXIS_HEIGHT;
+  const scaleX = createScale(xAxis, [left, right]);
+  const scaleY = createScale(yAxis, [bottom, topMargin]);
+  const plot = {
+    width,
+    left,
+    right,
     top: topMargin,
-    bottom: height - X_AXIS_HEIGHT,
+    bottom,
+    clipPath: `url(#${clipId})`,
+    scaleX,
+    scaleY,
   };
-  const scaleX = createScale(xAxis.domain, area.left, area.right);
-  const scaleY = createScale(yAxis.domain, area.bottom, area.top);
+  const xTicks = layOutTickLabels(
+    xAxis.ticks.map(tick => ({...tick, x: scaleX(tick.value)})),
+    width,
+  );
 
-  return (
+  const chart = (
     <View
       accessible
       role="img"
@@ -88,35 +104,63 @@ export function ChartFrame({
       onLayout={({nativeEvent: {layout}}) =>
         layout.width > 0 && setWidth(layout.width)
       }>
-      <Svg width={width} height={height}>
+      <Svg width={width} height={height} style={styles.layer}>
+        <Defs>
+          <ClipPath id={clipId}>
+            <Rect
+              x={left}
+              y={topMargin - 1}
+              width={right - left}
+              height={bottom - topMargin + 2}
+            />
+          </ClipPath>
+        </Defs>
         {yAxis.ticks.map(({value, label}) => (
           <G key={value}>
-            <Line
-              x1={area.left}
-              x2={area.right}
-              y1={scaleY(value)}
-              y2={scaleY(value)}
-              stroke={colors.divider}
-            />
-            <ChartText x={area.left - 6} y={scaleY(value) + 4} textAnchor="end">
+            {hasGrid && (
+              <Line
+                x1={left}
+                x2={right}
+                y1={scaleY(value)}
+                y2={scaleY(value)}
+                stroke={colors.divider}
+              />
+            )}
+            <ChartText x={left - 6} y={scaleY(value) + 4} textAnchor="end">
               {label}
             </ChartText>
           </G>
         ))}
-        {xAxis.ticks.map(({value, label}) => (
+        {xTicks.map(tick => (
           <ChartText
-            key={value}
-            x={Math.min(
-              scaleX(value),
-              width - (label.length * TICK_CHARACTER_WIDTH) / 2,
-            )}
+            key={tick.value}
+            x={(tick.left + tick.right) / 2}
             y={height - 4}
             textAnchor="middle">
-            {label}
+            {tick.label}
           </ChartText>
         ))}
-        {children({...area, scaleX, scaleY})}
+        {children(plot)}
       </Svg>
+      {renderOverlay && (
+        <Svg width={width} height={height} style={styles.layer}>
+          {renderOverlay(plot)}
+        </Svg>
+      )}
     </View>
   );
+  return interaction ? (
+    <ChartGestures
+      {...interaction}
+      domain={xAxis.domain}
+      rangePx={[left, right]}>
+      {chart}
+    </ChartGestures>
+  ) : (
+    chart
+  );
 }
+
+const styles = StyleSheet.create({
+  layer: {position: 'absolute', pointerEvents: 'none'},
+});

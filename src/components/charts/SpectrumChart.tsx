@@ -1,122 +1,125 @@
-import type {ReactElement} from 'react';
-import {useTranslation} from 'react-i18next';
-import {Circle, G, Line, Path} from 'react-native-svg';
+import type {ReactElement, ReactNode} from 'react';
+import {Circle, G, Path} from 'react-native-svg';
 import {useFormat} from '../../i18n/format';
 import {useTheme} from '../../theme';
-import {createUnitAxis, createValueAxis} from './axes';
 import {
-  ChartFrame,
-  ChartText,
-  TICK_CHARACTER_WIDTH,
-  type Plot,
-} from './ChartFrame';
-import {createSeriesPath} from './paths';
+  createLogAxis,
+  createUnitAxis,
+  createValueAxis,
+  type AxisUnit,
+} from './axes';
+import {ChartFrame, type Plot} from './ChartFrame';
+import type {ChartInteraction} from './ChartGestures';
+import {ChartMarkers, MARKER_MARGIN, type ChartMarker} from './ChartMarkers';
+import {createSeriesPath, getSeriesMax, type Series} from './paths';
+import {isInInterval, type Interval} from './viewport';
 
-export interface SpectrumMarker {
+export interface SpectrumValue {
   frequencyHz: number;
-  label: string;
-  kind: 'order' | 'bearing';
+  amplitude: number;
 }
 
 interface Props {
-  amplitudes: Float64Array;
-  resolutionHz: number;
-  maxHz: number;
-  markers: SpectrumMarker[];
-  cursor?: {frequencyHz: number; amplitude: number};
-}
-
-/** Moves each label right until it is clear of the previous one. */
-function layOutMarkers(markers: SpectrumMarker[], plot: Plot) {
-  let nextFreeX = 0;
-  return [...markers]
-    .sort((first, second) => first.frequencyHz - second.frequencyHz)
-    .map(marker => {
-      const x = plot.scaleX(marker.frequencyHz);
-      const width = marker.label.length * TICK_CHARACTER_WIDTH;
-      const labelX = Math.max(x - width / 2, nextFreeX);
-      nextFreeX = labelX + width + 3;
-      return {...marker, x, labelX};
-    });
+  summary: string;
+  height: number;
+  series: Series;
+  baseline: Series | null;
+  intervalHz: Interval;
+  /** Lines below it are drawn faintly and do not set the amplitude scale. */
+  noiseEdgeHz: number;
+  /** An interpolated peak can be taller than its lines, so the scale includes it. */
+  peaks: SpectrumValue[];
+  highlights: SpectrumValue[];
+  markers: ChartMarker[];
+  frequencyUnit: AxisUnit;
+  amplitudeFactor: number;
+  isLogarithmic: boolean;
+  interaction: ChartInteraction;
+  renderOverlay: (plot: Plot) => ReactNode;
 }
 
 export function SpectrumChart({
-  amplitudes,
-  resolutionHz,
-  maxHz,
+  series,
+  baseline,
+  intervalHz,
+  noiseEdgeHz,
+  peaks,
+  highlights,
   markers,
-  cursor,
+  frequencyUnit,
+  amplitudeFactor,
+  isLogarithmic,
+  ...frameProps
 }: Props): ReactElement {
-  const {t} = useTranslation();
   const {colors} = useTheme();
   const {formatNumber} = useFormat();
-  const lastLine = Math.min(
-    amplitudes.length - 1,
-    Math.floor(maxHz / resolutionHz),
-  );
+  const [startHz, endHz] = intervalHz;
+  const edgeLineHz = Math.ceil(noiseEdgeHz / series.step) * series.step;
+  const hasNoiseBand = edgeLineHz > startHz && edgeLineHz < endHz;
+  const signalHz: Interval = hasNoiseBand ? [edgeLineHz, endHz] : intervalHz;
   const maxAmplitude = Math.max(
-    cursor?.amplitude ?? 0,
-    ...amplitudes.subarray(0, lastLine + 1),
+    getSeriesMax(series, signalHz),
+    baseline ? getSeriesMax(baseline, signalHz) : 0,
+    ...peaks
+      .filter(peak => isInInterval(peak.frequencyHz, signalHz))
+      .map(peak => peak.amplitude),
   );
-  const visibleMarkers = markers.filter(marker => marker.frequencyHz <= maxHz);
-  const summary = t('point.spectrumSummary', {
-    max: formatNumber(maxHz),
-    markers: visibleMarkers
-      .map(
-        marker => `${marker.label} ${formatNumber(marker.frequencyHz, 1)} Hz`,
-      )
-      .join(', '),
-  });
+  const yAxis = isLogarithmic
+    ? createLogAxis(maxAmplitude, formatNumber, amplitudeFactor)
+    : createValueAxis([0, maxAmplitude], formatNumber, amplitudeFactor);
   return (
     <ChartFrame
-      summary={summary}
-      height={190}
-      topMargin={24}
-      xAxis={createUnitAxis([0, maxHz], 'Hz', formatNumber)}
-      yAxis={createValueAxis(0, maxAmplitude, formatNumber)}>
-      {plot => (
-        <>
-          {layOutMarkers(visibleMarkers, plot).map(
-            ({x, labelX, label, kind, frequencyHz}) => (
-              <G key={`${label}@${frequencyHz}`}>
-                <Line
-                  x1={x}
-                  x2={x}
-                  y1={16}
-                  y2={plot.bottom}
-                  stroke={colors[`${kind}Marker`]}
-                  strokeDasharray="2 3"
+      {...frameProps}
+      topMargin={MARKER_MARGIN}
+      xAxis={createUnitAxis(intervalHz, frequencyUnit, formatNumber)}
+      yAxis={yAxis}>
+      {plot => {
+        const {scaleX, scaleY} = plot;
+        return (
+          <>
+            <ChartMarkers markers={markers} plot={plot} />
+            <G clipPath={plot.clipPath} fill="none" strokeLinejoin="round">
+              {hasNoiseBand && (
+                <Path
+                  d={createSeriesPath(
+                    series,
+                    [startHz, edgeLineHz],
+                    scaleX,
+                    scaleY,
+                  )}
+                  stroke={colors.brand}
+                  opacity={0.3}
                 />
-                <ChartText x={labelX} y={11} fill={colors[`${kind}Marker`]}>
-                  {label}
-                </ChartText>
-              </G>
-            ),
-          )}
-          <Path
-            d={createSeriesPath(
-              amplitudes,
-              [0, lastLine],
-              line => plot.scaleX(line * resolutionHz),
-              plot.scaleY,
-            )}
-            fill="none"
-            stroke={colors.brand}
-            strokeWidth={1.4}
-            strokeLinejoin="round"
-          />
-          {cursor && (
-            <Circle
-              cx={plot.scaleX(cursor.frequencyHz)}
-              cy={plot.scaleY(cursor.amplitude)}
-              r={5}
-              fill={colors.surface}
-              stroke={colors.text}
-              strokeWidth={2}
-            />
-          )}
-        </>
-      )}
+              )}
+              <Path
+                d={createSeriesPath(series, signalHz, scaleX, scaleY)}
+                stroke={colors.brand}
+                strokeWidth={1.4}
+              />
+              {baseline && (
+                <Path
+                  d={createSeriesPath(baseline, signalHz, scaleX, scaleY)}
+                  stroke={colors.textSecondary}
+                  strokeWidth={1.2}
+                  opacity={0.85}
+                />
+              )}
+            </G>
+            {highlights
+              .filter(peak => isInInterval(peak.frequencyHz, intervalHz))
+              .map(({frequencyHz, amplitude}, index) => (
+                <Circle
+                  key={index}
+                  cx={scaleX(frequencyHz)}
+                  cy={Math.max(plot.top, scaleY(amplitude))}
+                  r={9}
+                  fill={colors.bearingMarker}
+                  opacity={0.28}
+                />
+              ))}
+          </>
+        );
+      }}
     </ChartFrame>
   );
 }

@@ -1,44 +1,48 @@
-import type {ReactElement} from 'react';
+import {useMemo, type ReactElement, type ReactNode} from 'react';
 import {useTranslation} from 'react-i18next';
 import {Path} from 'react-native-svg';
 import {useFormat} from '../../i18n/format';
 import {useTheme} from '../../theme';
 import {createUnitAxis, createValueAxis} from './axes';
-import {ChartFrame} from './ChartFrame';
-import {createSeriesPath} from './paths';
+import {ChartFrame, type Plot} from './ChartFrame';
+import type {ChartInteraction} from './ChartGestures';
+import {createSeriesPath, getSeriesMax, type Series} from './paths';
+import type {Interval} from './viewport';
+
+const TIME_UNIT = {symbol: 'ms', factor: 1};
 
 interface Props {
-  /** In g, without its mean. */
-  acceleration: Float64Array;
-  sampleRate: number;
+  /** Acceleration in g without its mean, over time in ms. */
+  series: Series;
+  intervalMs: Interval;
+  interaction?: ChartInteraction;
+  renderOverlay?: (plot: Plot) => ReactNode;
 }
 
-export function WaveformChart({acceleration, sampleRate}: Props): ReactElement {
+export function WaveformChart({
+  series,
+  intervalMs,
+  ...frameProps
+}: Props): ReactElement {
   const {t} = useTranslation();
   const {colors} = useTheme();
   const {formatNumber, formatSignificant} = useFormat();
-  const peak = acceleration.reduce(
-    (max, value) => Math.max(max, Math.abs(value)),
-    0,
-  );
-  const durationMs = (acceleration.length / sampleRate) * 1000;
+  const durationMs = series.values.length * series.step;
+  const peak = useMemo(() => getSeriesMax(series, [0, Infinity]), [series]);
   return (
     <ChartFrame
+      {...frameProps}
       summary={t('point.waveformSummary', {
         duration: formatNumber(durationMs, 0),
         peak: formatSignificant(peak, 3),
       })}
-      height={130}
-      xAxis={createUnitAxis([0, durationMs], 'ms', formatNumber)}
-      yAxis={createValueAxis(-peak, peak, formatNumber)}>
-      {plot => (
+      height={140}
+      xAxis={createUnitAxis(intervalMs, TIME_UNIT, formatNumber)}
+      yAxis={createValueAxis(peak > 0 ? [-peak, peak] : [-1, 1], formatNumber)}>
+      {({scaleX, scaleY, clipPath}) => (
         <Path
-          d={createSeriesPath(
-            acceleration,
-            [0, acceleration.length - 1],
-            index => plot.scaleX((index / sampleRate) * 1000),
-            plot.scaleY,
-          )}
+          d={createSeriesPath(series, intervalMs, scaleX, scaleY)}
+          clipPath={clipPath}
           fill="none"
           stroke={colors.brand}
           strokeLinejoin="round"

@@ -8,59 +8,65 @@ import {
   ScreenLayout,
   TECHNIQUE_ICONS,
 } from '../../components/ui';
-import {listCountedReadings} from '../../database/readings';
+import {getPointHistory} from '../../database/pointHistory';
 import {findPointContext, type PointContext} from '../../database/tree';
 import {useLiveQuery} from '../../hooks/useLiveQuery';
 import type {RootScreenProps} from '../../navigation/types';
+import {useStartMeasurement} from '../entry/useStartMeasurement';
 import {AsyncContent} from '../shared/AsyncContent';
 import {RecordScreen} from '../shared/RecordScreen';
 import {useSyncRefresh} from '../shared/useSyncRefresh';
-import {ReadingView} from './components/ReadingView';
-import {TrendPanel} from './components/TrendPanel';
-
-const MAX_TREND_READING_COUNT = 200;
+import {PointContent} from './components/PointContent';
+import {PointMenu} from './components/PointMenu';
+import {RaiseActionButton} from './components/RaiseActionButton';
 
 function PointDetail({pointContext}: {pointContext: PointContext}) {
   const {t} = useTranslation();
   const navigation = useNavigation();
-  const {point, asset, areas} = pointContext;
-  const result = useLiveQuery(
-    listCountedReadings,
-    point.id,
-    MAX_TREND_READING_COUNT,
-  );
+  const startMeasurement = useStartMeasurement();
   const refresh = useSyncRefresh();
+  const {point, asset, areas} = pointContext;
+  const result = useLiveQuery(getPointHistory, point.id, asset.id);
+  const readings = result.data?.readings ?? [];
+  const latestReading = readings.find(
+    reading => reading.exclusionReason === null,
+  );
   const icon = TECHNIQUE_ICONS[point.technique];
   const path = [...areas, asset].map(node => node.name).join(' › ');
   return (
     <ScreenLayout
-      header={
-        <AppBar title={point.name} subtitle={path} onBack={navigation.goBack} />
-      }
+      isScrollable={readings.length === 0}
       refresh={refresh}
+      header={
+        <AppBar title={point.name} subtitle={path} onBack={navigation.goBack}>
+          <PointMenu
+            pointContext={pointContext}
+            latestReading={latestReading}
+          />
+        </AppBar>
+      }
       footer={
-        point.technique === 'vibration' && (
+        <>
           <Button
-            grow
+            grow={!latestReading}
+            variant={latestReading ? 'secondary' : 'primary'}
             icon={icon}
             label={t('point.measure')}
-            onPress={() => navigation.navigate('Capture', {pointId: point.id})}
+            onPress={() => startMeasurement(point)}
           />
-        )
+          <RaiseActionButton point={point} reading={latestReading} />
+        </>
       }>
       <AsyncContent result={result}>
-        {readings =>
-          readings.length === 0 ? (
+        {history =>
+          history.readings.length === 0 ? (
             <EmptyPlaceholder
               icon={icon}
               title={t('point.noReadings')}
               message={t('point.noReadingsHint')}
             />
           ) : (
-            <>
-              <ReadingView pointContext={pointContext} reading={readings[0]} />
-              <TrendPanel point={point} readings={readings} />
-            </>
+            <PointContent pointContext={pointContext} history={history} />
           )
         }
       </AsyncContent>
