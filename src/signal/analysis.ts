@@ -1,9 +1,6 @@
-import maxBy from 'lodash/maxBy';
 import type {Capture} from '../domain/capture';
 import type {QualityFlag, VibrationMetrics} from '../domain/records';
-import {computeEnvelope} from './envelope';
-import {computeRealFft} from './fft';
-import {findPeaks} from './peaks';
+import {computeEnvelope, computeTaperedFft, getEnvelopeBand} from './envelope';
 import {getQualityFlags} from './quality';
 import {
   computeAmplitudeSpectrum,
@@ -13,7 +10,7 @@ import {
   OVERALL_MIN_FREQUENCY_HZ,
   type Spectra,
 } from './spectrum';
-import {resolveSpeed, type SpeedInput} from './speed';
+import {findFirstOrderPeak, resolveSpeed, type SpeedInput} from './speed';
 import {
   computeAbsolutePeak,
   computeMedian,
@@ -21,9 +18,7 @@ import {
   subtractMean,
 } from './statistics';
 
-const ENVELOPE_MIN_FREQUENCY_HZ = 500;
 const ISO_BAND_MAX_FREQUENCY_HZ = 1000;
-const FIRST_ORDER_TOLERANCE = 0.02;
 
 export interface CaptureAnalysis {
   spectra: Spectra;
@@ -36,19 +31,7 @@ export interface CaptureAnalysis {
 /** Returns the 1× peak's velocity, or the line at running speed if there is no peak. */
 function getFirstOrderVelocity(spectra: Spectra, rpm: number): number | null {
   const speedHz = rpm / 60;
-  const toleranceHz = Math.max(
-    speedHz * FIRST_ORDER_TOLERANCE,
-    spectra.resolutionHz / 2,
-  );
-  const peak = maxBy(
-    findPeaks(
-      spectra,
-      'velocity',
-      speedHz - toleranceHz,
-      speedHz + toleranceHz,
-    ),
-    'amplitude',
-  );
+  const peak = findFirstOrderPeak(spectra, speedHz);
   const line = Math.round(speedHz / spectra.resolutionHz);
   return peak?.amplitude ?? spectra.velocity.at(line) ?? null;
 }
@@ -62,9 +45,9 @@ export function analyzeCapture(
   const signal = getAcceleration(capture);
   const envelope = subtractMean(
     computeEnvelope(
-      computeRealFft(signal),
-      Math.ceil(ENVELOPE_MIN_FREQUENCY_HZ / resolutionHz),
-      lines,
+      computeTaperedFft(signal),
+      getEnvelopeBand(lines, resolutionHz),
+      signal.length,
     ),
   );
   const acceleration = computeAmplitudeSpectrum(signal, lines);

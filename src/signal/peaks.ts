@@ -1,3 +1,4 @@
+import maxBy from 'lodash/maxBy';
 import type {SpectrumKind} from '../domain/records';
 import {convertToVelocity, type Spectra} from './spectrum';
 import {computeMedian} from './statistics';
@@ -24,6 +25,23 @@ export function getLocalNoiseFloor(
       line + NOISE_FLOOR_HALF_WIDTH_LINES + 1,
     ),
   );
+}
+
+/** True if `line` reaches 5 times its local noise floor. Counting gives that without a sort. */
+function isProminent(amplitudes: Float64Array, line: number): boolean {
+  const maxFloor = amplitudes[line] / MIN_PROMINENCE;
+  const start = Math.max(1, line - NOISE_FLOOR_HALF_WIDTH_LINES);
+  const end = Math.min(
+    amplitudes.length,
+    line + NOISE_FLOOR_HALF_WIDTH_LINES + 1,
+  );
+  let remainingCount = Math.ceil((end - start) / 2);
+  for (let index = start; index < end && remainingCount > 0; index++) {
+    if (amplitudes[index] > maxFloor) {
+      remainingCount -= 1;
+    }
+  }
+  return remainingCount > 0;
 }
 
 /** Returns the position in lines and the amplitude of the Hann-windowed tone at `line`. */
@@ -56,14 +74,13 @@ export function findPeaks(
     if (height <= amplitudes[line - 1] || height < amplitudes[line + 1]) {
       continue;
     }
-    const prominence = height / getLocalNoiseFloor(amplitudes, line);
+    if (!isProminent(amplitudes, line)) {
+      continue;
+    }
     const tone = interpolateTone(amplitudes, line);
     const frequencyHz = tone.position * resolutionHz;
-    if (
-      prominence >= MIN_PROMINENCE &&
-      frequencyHz >= minHz &&
-      frequencyHz <= maxHz
-    ) {
+    if (frequencyHz >= minHz && frequencyHz <= maxHz) {
+      const prominence = height / getLocalNoiseFloor(amplitudes, line);
       const amplitude =
         kind === 'velocity'
           ? convertToVelocity(tone.amplitude, frequencyHz)
@@ -72,4 +89,25 @@ export function findPeaks(
     }
   }
   return peaks;
+}
+
+/** Returns the largest velocity peak within the share `tolerance`, or half a line, of `frequencyHz`. */
+export function findPeakNear(
+  spectra: Spectra,
+  frequencyHz: number,
+  tolerance: number,
+): Peak | undefined {
+  const toleranceHz = Math.max(
+    frequencyHz * tolerance,
+    spectra.resolutionHz / 2,
+  );
+  return maxBy(
+    findPeaks(
+      spectra,
+      'velocity',
+      frequencyHz - toleranceHz,
+      frequencyHz + toleranceHz,
+    ),
+    'amplitude',
+  );
 }

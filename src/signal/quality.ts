@@ -5,6 +5,7 @@ import {
   type Spectra,
 } from './spectrum';
 import {MIN_RESOLVED_LINE} from './speed';
+import {computeExtent} from './statistics';
 
 const FULL_SCALE_COUNT = 32767;
 const MAX_FLAT_RANGE_COUNTS = 2;
@@ -14,6 +15,9 @@ const SKI_SLOPE_LAST_LINE = 2;
 const MIN_SKI_SLOPE_VELOCITY = 5;
 const MIN_SKI_SLOPE_RATIO = 3;
 
+// At a fine resolution, even the few mg of a sound sensor's drift integrate to 10 mm/s.
+const MIN_SKI_SLOPE_ACCELERATION_G = 0.02;
+
 interface QualityInput {
   samples: Int16Array;
   spectra: Spectra;
@@ -22,8 +26,9 @@ interface QualityInput {
 }
 
 /** A settling or loosely mounted sensor drifts, which integrates to a huge velocity near 0 Hz. */
-function hasSkiSlope({velocity, resolutionHz}: Spectra): boolean {
+function hasSkiSlope({velocity, acceleration, resolutionHz}: Spectra): boolean {
   const edgeHz = SKI_SLOPE_LAST_LINE * resolutionHz;
+  const driftG = computeBandRms(acceleration, resolutionHz, 0, edgeHz);
   const slope = computeBandRms(velocity, resolutionHz, 0, edgeHz);
   const remainder = computeBandRms(
     velocity,
@@ -31,7 +36,9 @@ function hasSkiSlope({velocity, resolutionHz}: Spectra): boolean {
     edgeHz + resolutionHz,
   );
   return (
-    slope >= MIN_SKI_SLOPE_VELOCITY && slope >= MIN_SKI_SLOPE_RATIO * remainder
+    driftG >= MIN_SKI_SLOPE_ACCELERATION_G &&
+    slope >= MIN_SKI_SLOPE_VELOCITY &&
+    slope >= MIN_SKI_SLOPE_RATIO * remainder
   );
 }
 
@@ -41,8 +48,7 @@ export function getQualityFlags({
   overall,
   metrics,
 }: QualityInput): QualityFlag[] {
-  const minCount = samples.reduce((min, count) => Math.min(min, count));
-  const maxCount = samples.reduce((max, count) => Math.max(max, count));
+  const {min: minCount, max: maxCount} = computeExtent(samples);
   if (maxCount - minCount <= MAX_FLAT_RANGE_COUNTS) {
     return ['flat'];
   }

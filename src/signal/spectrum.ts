@@ -1,7 +1,7 @@
 import memoize from 'lodash/memoize';
 import type {Waveform} from '../domain/capture';
 import type {SpectrumKind} from '../domain/records';
-import {computeRealFft} from './fft';
+import {computeMagnitudes, computeRealFft} from './fft';
 import {subtractMean} from './statistics';
 
 const STANDARD_GRAVITY_MM_PER_S2 = 9806.65;
@@ -19,16 +19,18 @@ export type Spectra = Record<SpectrumKind, Float64Array> & {
   resolutionHz: number;
 };
 
-const getHannWindow = memoize((size: number) =>
+/** A periodic Hann window times √2/Σw, so that a transform's magnitudes are RMS amplitudes. */
+const getScaledHannWindow = memoize((size: number) =>
   Float64Array.from(
     {length: size},
-    (_, index) => 0.5 - 0.5 * Math.cos((2 * Math.PI * index) / size),
+    (_, index) =>
+      (Math.SQRT2 * (1 - Math.cos((2 * Math.PI * index) / size))) / size,
   ),
 );
 
 /** Returns the samples in g, without the mean that gravity and sensor bias add. */
 export function getAcceleration({samples, scale}: Waveform): Float64Array {
-  return subtractMean(Float64Array.from(samples).map(count => count * scale));
+  return subtractMean(samples, scale);
 }
 
 /** Returns the RMS amplitude of lines 0 to `lines` of the zero-mean `signal`. */
@@ -36,16 +38,14 @@ export function computeAmplitudeSpectrum(
   signal: Float64Array,
   lines: number,
 ): Float64Array {
-  const hannWindow = getHannWindow(signal.length);
-  const windowSum = signal.length / 2;
-  const {real, imaginary} = computeRealFft(
-    signal.map((value, index) => value * hannWindow[index]),
-  );
-  const amplitudes = new Float64Array(lines + 1);
-  for (let line = 1; line <= lines; line++) {
-    const power = real[line] * real[line] + imaginary[line] * imaginary[line];
-    amplitudes[line] = Math.sqrt(2 * power) / windowSum;
+  const {length} = signal;
+  const hannWindow = getScaledHannWindow(length);
+  const windowed = new Float64Array(length);
+  for (let index = 0; index < length; index++) {
+    windowed[index] = signal[index] * hannWindow[index];
   }
+  const amplitudes = computeMagnitudes(computeRealFft(windowed), lines + 1);
+  amplitudes[0] = 0;
   return amplitudes;
 }
 
@@ -75,4 +75,8 @@ export function computeBandRms(
     power += amplitudes[line] * amplitudes[line];
   }
   return Math.sqrt(power / HANN_NOISE_BANDWIDTH_LINES);
+}
+
+export function getFmax({velocity, resolutionHz}: Spectra): number {
+  return Math.round((velocity.length - 1) * resolutionHz);
 }

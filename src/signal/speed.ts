@@ -1,10 +1,14 @@
 import maxBy from 'lodash/maxBy';
 import {isInRange, RPM_RANGE} from '../domain/fieldLimits';
 import type {VibrationMetrics} from '../domain/records';
-import {findPeaks} from './peaks';
+import {findPeakNear, findPeaks, type Peak} from './peaks';
 import type {Spectra} from './spectrum';
 
 const SPEED_TOLERANCE = 0.05;
+const FIRST_ORDER_TOLERANCE = 0.02;
+
+/** The relative error of a speed that is measured from one interpolated peak. */
+export const SPEED_UNCERTAINTY = 0.006;
 
 /** In the first lines, a tone cannot be told from the leakage of slow drift. */
 export const MIN_RESOLVED_LINE = 5;
@@ -17,6 +21,14 @@ export interface SpeedInput {
 }
 
 export type Speed = Pick<VibrationMetrics, 'rpm' | 'rpmSource'>;
+
+/** Returns the largest velocity peak within 2 % of `speedHz`. */
+export function findFirstOrderPeak(
+  spectra: Spectra,
+  speedHz: number,
+): Peak | undefined {
+  return findPeakNear(spectra, speedHz, FIRST_ORDER_TOLERANCE);
+}
 
 function measureRpm(spectra: Spectra, nominalRpm: number): number | null {
   const nominalHz = nominalRpm / 60;
