@@ -1,7 +1,10 @@
+import {AttentionScreen} from '../../screens/attention/AttentionScreen';
 import type {ScreenGroup} from '../types';
 
 export type AttentionParams = {
   Attention: undefined;
 };
 
-export const ATTENTION_SCREENS: ScreenGroup<AttentionParams> = {};
+export const ATTENTION_SCREENS: ScreenGroup<AttentionParams> = {
+  Attention: AttentionScreen,
+};

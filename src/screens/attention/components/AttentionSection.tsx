@@ -1,41 +1,40 @@
 import {useNavigation} from '@react-navigation/native';
-import Check from 'lucide-react-native/icons/check';
 import type {ReactElement} from 'react';
 import {useTranslation} from 'react-i18next';
 import {ListGroup, ListRow, SectionHeader} from '../../../components/ui';
 import type {SiteTree} from '../../../domain/tree';
-import {PointRow} from '../../shared/PointRow';
+import {useAttentionItems} from '../useAttentionItems';
+import {useEmptyAttention} from '../useEmptyAttention';
+import {AttentionRow} from './AttentionRow';
 
-const MAX_ROW_COUNT = 5;
+const MAX_ROW_COUNT = 3;
 
 export function AttentionSection({tree}: {tree: SiteTree}): ReactElement {
   const {t} = useTranslation();
   const navigation = useNavigation();
-  const treePoints = [
-    ...tree.points.filter(({status}) => status === 'alarm'),
-    ...tree.points.filter(({status}) => status === 'warning'),
-  ].slice(0, MAX_ROW_COUNT);
+  const items = useAttentionItems(tree);
+  const empty = useEmptyAttention(tree);
+  const seeAll = {
+    label: t('attention.seeAll', {count: items.length}),
+    onPress: () => navigation.navigate('Attention'),
+  };
   return (
     <>
-      <SectionHeader title={t('home.needsAttention')} />
+      <SectionHeader
+        title={t('attention.title')}
+        action={items.length > 0 ? seeAll : undefined}
+      />
       <ListGroup>
-        {treePoints.length === 0 && (
+        {items.length === 0 && (
           <ListRow
-            icon={Check}
-            iconTone="ok"
-            title={t('home.allClear')}
-            subtitle={t('home.allClearHint')}
+            icon={empty.icon}
+            iconTone={empty.tone}
+            title={empty.title}
+            subtitle={empty.message}
           />
         )}
-        {treePoints.map(treePoint => (
-          <PointRow
-            key={treePoint.point.id}
-            treePoint={treePoint}
-            subtitle={treePoint.asset.name}
-            onPress={() =>
-              navigation.navigate('PointDetail', {pointId: treePoint.point.id})
-            }
-          />
+        {items.slice(0, MAX_ROW_COUNT).map(item => (
+          <AttentionRow key={item.asset.id} item={item} />
         ))}
       </ListGroup>
     </>
