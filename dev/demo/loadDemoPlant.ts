@@ -76,7 +76,7 @@ async function createAssets({admin, site}: Loader, area: DemoArea) {
         buildPoint(node, {...fields, sortIndex}),
       );
       if (!asset.isUnmeasured) {
-        measuredPoints.push({point, asset, normalValue});
+        measuredPoints.push({point, asset, normalValue, readings: []});
       }
     }
   }
@@ -120,11 +120,13 @@ async function createRuns(
           routeRunId: run.id,
           progress,
         };
-        return postRecord(
+        const reading = await createDemoReading(
           technician,
-          'reading',
-          await createDemoReading(technician, measuredPoint, visit),
+          measuredPoint,
+          visit,
         );
+        measuredPoint.readings.unshift(reading);
+        return postRecord(technician, 'reading', reading);
       }),
     );
   }

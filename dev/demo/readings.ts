@@ -4,6 +4,7 @@ import type {Api} from '../../src/api/Api';
 import {getCaptureSettings} from '../../src/domain/capture';
 import type {NewReading} from '../../src/domain/reading';
 import type {CreateBodies, ReadingFields} from '../../src/domain/records';
+import {assessReading} from '../../src/operations/assessReading';
 import {analyzeCapture} from '../../src/signal/analysis';
 import {encodeSpectra, encodeWaveform} from '../../src/signal/fileFormats';
 import {buildPointReading} from '../builders';
@@ -15,6 +16,8 @@ export interface MeasuredPoint {
   point: CreateBodies['point'];
   asset: DemoAsset;
   normalValue: number;
+  /** The point's readings so far, newest first. */
+  readings: NewReading[];
 }
 
 export interface Visit {
@@ -65,7 +68,7 @@ function createManualReading(
 
 async function createVibrationReading(
   api: Api,
-  {point, asset}: MeasuredPoint,
+  {point, asset, readings}: MeasuredPoint,
   {progress, ...visit}: Visit,
 ) {
   const {rpm = 0, fault} = asset;
@@ -91,6 +94,14 @@ async function createVibrationReading(
     nominalRpm: rpm,
     typedRpm: null,
   });
+  const assessment = assessReading(
+    {
+      site: {diagnosticsEnabled: true},
+      asset: {assetType: 'rotating', rpm, bearing: DEFAULT_BEARING},
+      point,
+    },
+    {reading: values, waveform, spectra, history: {baseline: null, readings}},
+  );
   const [waveformKey, spectrumKey] = await Promise.all([
     postMedia(api, point.siteId, encodeWaveform(waveform)),
     postMedia(api, point.siteId, encodeSpectra(spectra)),
@@ -100,6 +111,8 @@ async function createVibrationReading(
     ...visit,
     ...settings,
     ...values,
+    ...assessment,
+    assessedAt: visit.takenAt,
     sensorId,
     sampleRate,
     waveformKey,
@@ -107,7 +120,7 @@ async function createVibrationReading(
   });
 }
 
-/** Returns a reading whose files are on the server. Vibration values come from the app's signal code. */
+/** Returns a reading whose files are on the server. Vibration values and findings come from the app's own code. */
 export async function createDemoReading(
   api: Api,
   measuredPoint: MeasuredPoint,

@@ -16,6 +16,7 @@ const RESONANCE_HZ = 1450;
 const RESONANCE_DECAY_PER_S = 700;
 const IMPACT_DURATION_S = 0.01;
 const SLIP_SHARE = 0.01;
+const NOISE_CORNER_HZ = 20;
 
 export const SINE_FREQUENCY_HZ = 24.67;
 export const DEFAULT_BEARING: Bearing = {
@@ -54,16 +55,20 @@ export interface Machine {
 
 /** Velocities at 1×, 2×, … of shaft speed that each fault adds at severity 1. */
 const FAULT_HARMONICS: Partial<Record<MachineCondition, number[]>> = {
-  imbalance: [7],
+  imbalance: [7.3],
   misalignment: [2.6, 5, 1],
   looseness: [2.8, 3, 2.8, 2.2, 1.9, 1.4, 1, 0.7],
   outerRace: [3.2, 0.8],
   innerRace: [2.6, 0.6],
 };
-const HEALTHY_HARMONICS = [1.3, 0.35, 0.1];
+/** The tone at 6× is the vane pass of a pump or fan. */
+const HEALTHY_HARMONICS = [1, 0.35, 0.08, 0, 0, 0.85];
 const DEFECT_HARMONICS = [3.9, 2.5, 1.9, 1.2];
 
-function quantize(signal: Float64Array, settings: CaptureSettings): Waveform {
+export function quantize(
+  signal: Float64Array,
+  settings: CaptureSettings,
+): Waveform {
   const samples = Int16Array.from(signal, value =>
     Math.max(-32768, Math.min(32767, Math.round((value + GRAVITY_G) / SCALE))),
   );
@@ -71,7 +76,10 @@ function quantize(signal: Float64Array, settings: CaptureSettings): Waveform {
 }
 
 /** Tones above Fmax are left out, as the sensor's anti-aliasing filter does. */
-function sumTones(tones: Tone[], settings: CaptureSettings): Float64Array {
+export function sumTones(
+  tones: Tone[],
+  settings: CaptureSettings,
+): Float64Array {
   const signal = new Float64Array(getSampleCount(settings));
   for (const {frequencyHz, velocity} of tones.filter(
     tone => tone.frequencyHz <= settings.fmax,
@@ -133,6 +141,28 @@ function addImpacts(
   }
 }
 
+/** Adds noise that falls off below 20 Hz. White noise would integrate to a spike near 0 Hz. */
+export function addNoise(
+  signal: Float64Array,
+  rmsG: number,
+  settings: CaptureSettings,
+  random: () => number,
+): void {
+  const smoothing =
+    1 - Math.exp((-2 * Math.PI * NOISE_CORNER_HZ) / getSampleRate(settings));
+  // Two first-order high-pass filters, each of which subtracts a moving average.
+  let firstAverage = 0;
+  let secondAverage = 0;
+  for (let index = 0; index < signal.length; index++) {
+    // The sum of three uniform numbers is close to normally distributed.
+    const white = 2 * rmsG * (random() + random() + random() - 1.5);
+    firstAverage += smoothing * (white - firstAverage);
+    const filtered = white - firstAverage;
+    secondAverage += smoothing * (filtered - secondAverage);
+    signal[index] += filtered - secondAverage;
+  }
+}
+
 export function synthesizeMachine(
   machine: Machine,
   settings: CaptureSettings,
@@ -164,12 +194,8 @@ export function synthesizeMachine(
   if (defectOrder) {
     addImpacts(signal, machine, defectOrder * speedHz, settings, random);
   }
-  const noiseG = condition === 'stopped' ? 0.002 : 0.035 * (1 + severity);
-  // The sum of three uniform numbers is close to normally distributed.
-  return quantize(
-    signal.map(
-      value => value + 2 * noiseG * (random() + random() + random() - 1.5),
-    ),
-    settings,
-  );
+  const wear = condition === 'healthy' ? 0 : severity;
+  const noiseG = condition === 'stopped' ? 0.002 : 0.035 * (1 + 0.3 * wear);
+  addNoise(signal, noiseG, settings, random);
+  return quantize(signal, settings);
 }

@@ -42,14 +42,17 @@ export function getConfidenceLevel(confidence: number): ConfidenceLevel {
   return confidence < MIN_HIGH_CONFIDENCE ? 'medium' : 'high';
 }
 
+export function isActiveFinding({
+  dismissedAt,
+  confidence,
+}: Pick<Finding, 'dismissedAt' | 'confidence'>): boolean {
+  return dismissedAt === null && confidence >= MIN_FINDING_CONFIDENCE;
+}
+
 /** Returns the findings that summaries show: not dismissed, and the most confident first. */
 export function listActiveFindings(findings: Finding[]): Finding[] {
   return findings
-    .filter(
-      finding =>
-        finding.dismissedAt === null &&
-        finding.confidence >= MIN_FINDING_CONFIDENCE,
-    )
+    .filter(isActiveFinding)
     .sort((first, second) => second.confidence - first.confidence);
 }
 

@@ -1,10 +1,12 @@
 import {v4 as createUuid} from 'uuid';
+import {getHistory} from '../database/history';
 import type {PointContext} from '../database/tree';
 import {getMachineData, type Capture} from '../domain/capture';
 import {buildReading, type NewReading} from '../domain/reading';
 import {analyzeCapture} from '../signal/analysis';
 import type {Spectra} from '../signal/spectrum';
 import type {Session} from '../sync/session';
+import {assessReading} from './assessReading';
 
 /** An analysed capture that has not been saved. */
 export interface VibrationDraft {
@@ -22,8 +24,9 @@ interface VibrationInput {
 
 export async function prepareVibrationReading(
   session: Session,
-  {pointContext: {point, asset}, capture, typedRpm, routeRunId}: VibrationInput,
+  {pointContext, capture, typedRpm, routeRunId}: VibrationInput,
 ): Promise<VibrationDraft> {
+  const {point, asset} = pointContext;
   const {spectra, overall, metrics, qualityFlags} = analyzeCapture(capture, {
     nominalRpm: getMachineData(point, asset).rpm,
     typedRpm,
@@ -39,5 +42,21 @@ export async function prepareVibrationReading(
     metrics,
     qualityFlags,
   };
-  return {reading, capture, spectra};
+  const history = await session.database.read(connection =>
+    getHistory(connection, point, takenAt),
+  );
+  const assessment = assessReading(pointContext, {
+    reading,
+    waveform: capture,
+    spectra,
+    history,
+  });
+  return {
+    reading: {
+      ...reading,
+      ...(assessment && {...assessment, assessedAt: takenAt}),
+    },
+    capture,
+    spectra,
+  };
 }

@@ -3,7 +3,7 @@ import Eye from 'lucide-react-native/icons/eye';
 import EyeOff from 'lucide-react-native/icons/eye-off';
 import type {ReactElement, ReactNode} from 'react';
 import {useTranslation} from 'react-i18next';
-import {StyleSheet, View} from 'react-native';
+import {StyleSheet} from 'react-native';
 import {AppText, Column, ListGroup, Row} from '../../../components/ui';
 import {
   FAULTS,
@@ -56,21 +56,19 @@ function NoFindingHeading({findings, skippedChecks}: Assessment) {
   const title = t(
     findings.length > 0 ? 'findings.noActiveFinding' : 'findings.noFault',
   );
-  return (
-    <View style={styles.heading}>
-      {checkedFaults.length === 0 ? (
-        <FindingHeading
-          tone="neutral"
-          title={t('findings.notAssessed')}
-          subtitle={t('findings.noCheckRan')}
-        />
-      ) : (
-        <FindingHeading
-          title={title}
-          subtitle={t('findings.checked', {faults: checkedFaults.join(', ')})}
-        />
-      )}
-    </View>
+  return checkedFaults.length === 0 ? (
+    <FindingHeading
+      isRow
+      tone="neutral"
+      title={t('findings.notAssessed')}
+      subtitle={t('findings.noCheckRan')}
+    />
+  ) : (
+    <FindingHeading
+      isRow
+      title={title}
+      subtitle={t('findings.checked', {faults: checkedFaults.join(', ')})}
+    />
   );
 }
 
@@ -147,6 +145,5 @@ export function AssessmentDetails({
 }
 
 const styles = StyleSheet.create({
-  heading: {paddingVertical: SPACING.lg},
   buttons: {marginBottom: -SPACING.sm},
 });

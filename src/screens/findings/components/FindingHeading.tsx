@@ -1,13 +1,16 @@
 import Stethoscope from 'lucide-react-native/icons/stethoscope';
 import type {ReactElement, ReactNode} from 'react';
+import {StyleSheet} from 'react-native';
 import {AppText, Column, IconTile, Row} from '../../../components/ui';
-import type {Tone} from '../../../theme';
+import {SPACING, type Tone} from '../../../theme';
 
 interface Props {
   title: string;
   subtitle: string;
   tone?: Tone;
   trailing?: ReactNode;
+  /** Adds the padding that a row of a `ListGroup` needs. */
+  isRow?: boolean;
 }
 
 export function FindingHeading({
@@ -15,9 +18,10 @@ export function FindingHeading({
   subtitle,
   tone,
   trailing,
+  isRow,
 }: Props): ReactElement {
   return (
-    <Row>
+    <Row style={isRow && styles.row}>
       <IconTile icon={Stethoscope} tone={tone} />
       <Column gap="none" grow>
         <AppText variant="rowTitle" role="heading">
@@ -29,3 +33,5 @@ export function FindingHeading({
     </Row>
   );
 }
+
+const styles = StyleSheet.create({row: {paddingVertical: SPACING.lg}});

@@ -3,15 +3,23 @@ import ClipboardPlus from 'lucide-react-native/icons/clipboard-plus';
 import EyeOff from 'lucide-react-native/icons/eye-off';
 import type {ReactElement} from 'react';
 import {useTranslation} from 'react-i18next';
-import {TextButton, useSnackbar, type MenuItem} from '../../../components/ui';
+import {
+  ListGroup,
+  TextButton,
+  useSnackbar,
+  type MenuItem,
+} from '../../../components/ui';
 import type {PointContext} from '../../../database/tree';
 import {listActiveFindings} from '../../../domain/findings';
 import type {Finding, Reading, SkippedCheck} from '../../../domain/records';
 import {usePermission, useSession} from '../../../hooks/useSession';
+import {canAssessReading} from '../../../operations/assessReading';
 import {setFindingDismissed} from '../../../operations/setFindingDismissed';
 import {useOperation} from '../../shared/useOperation';
 import {AssessmentDetails} from './AssessmentDetails';
 import {FindingCard} from './FindingCard';
+import {FindingHeading} from './FindingHeading';
+import {RunAssistantButton} from './RunAssistantButton';
 
 interface Props {
   pointContext: PointContext;
@@ -34,8 +42,22 @@ export function FindingList({
   const canEditFindings = usePermission('editFindings');
   const canEditTree = usePermission('editTree');
   const {point, asset} = pointContext;
+  const canAssess = canAssessReading(pointContext, reading);
+  const runButton = canAssess && canEditFindings && (
+    <RunAssistantButton pointContext={pointContext} reading={reading} />
+  );
   if (reading.assessedAt === null) {
-    return null;
+    return canAssess ? (
+      <ListGroup>
+        <FindingHeading
+          isRow
+          tone="neutral"
+          title={t('findings.notAssessed')}
+          subtitle={t('findings.notAssessedHint')}
+        />
+        {runButton}
+      </ListGroup>
+    ) : null;
   }
 
   function listMenuItems(finding: Finding): MenuItem[] {
@@ -112,8 +134,9 @@ export function FindingList({
       <AssessmentDetails
         assessment={reading}
         renderFindingButtons={renderFindingButtons}
-        renderSkippedCheckButtons={renderSkippedCheckButtons}
-      />
+        renderSkippedCheckButtons={renderSkippedCheckButtons}>
+        {runButton}
+      </AssessmentDetails>
     </>
   );
 }
