@@ -15,6 +15,7 @@ test('shows the first asset of an empty site in the Tree', async ({
   await admin.typeText('Running speed', '1480');
   await admin.pressControl('Save');
 
+  await admin.getText('No points yet').waitFor();
   await admin.pressControl('Back');
   await admin.pressControl('Tree', 'tab');
   await expect(

@@ -17,6 +17,7 @@ it('shows the first asset of an empty site in the Tree', async () => {
 
   await pressControl('Save');
 
+  await screen.findByText('No points yet');
   await pressControl('Back');
   await pressControl('Tree', 'tab');
   expect(
