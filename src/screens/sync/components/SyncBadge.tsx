@@ -1,53 +1,32 @@
-import CloudAlert from 'lucide-react-native/icons/cloud-alert';
-import CloudCheck from 'lucide-react-native/icons/cloud-check';
-import CloudOff from 'lucide-react-native/icons/cloud-off';
-import CloudUpload from 'lucide-react-native/icons/cloud-upload';
 import type {ReactElement} from 'react';
 import {useTranslation} from 'react-i18next';
+import {StyleSheet} from 'react-native';
 import {AppText, Icon, Row} from '../../../components/ui';
-import {getQueueSummary} from '../../../database/syncQueue';
-import {useLiveQuery} from '../../../hooks/useLiveQuery';
-import {useSyncStatus} from '../../../hooks/useSyncStatus';
-import {joinParts, useFormat} from '../../../i18n/format';
+import {joinParts} from '../../../i18n/format';
 import {SIZES} from '../../../theme';
-
-function useSyncDescription() {
-  const {t} = useTranslation();
-  const {formatTime} = useFormat();
-  const {isOnline, error} = useSyncStatus();
-  const {
-    waitingCount = 0,
-    failedCount = 0,
-    lastSyncedAt,
-  } = useLiveQuery(getQueueSummary).data ?? {};
-  const waiting = waitingCount > 0 && t('sync.waiting', {count: waitingCount});
-  if (failedCount > 0) {
-    return {icon: CloudAlert, text: t('sync.failed', {count: failedCount})};
-  }
-  if (!isOnline || error) {
-    return {
-      icon: CloudOff,
-      text: joinParts([
-        t(isOnline ? 'sync.unreachable' : 'sync.offline'),
-        waiting,
-      ]),
-    };
-  }
-  if (waiting || !lastSyncedAt) {
-    return {icon: CloudUpload, text: joinParts([t('sync.syncing'), waiting])};
-  }
-  return {
-    icon: CloudCheck,
-    text: t('sync.syncedAt', {time: formatTime(lastSyncedAt)}),
-  };
-}
+import {CONDITION_STYLES, useSyncSummary} from '../useSyncSummary';
 
 export function SyncBadge(): ReactElement {
-  const {icon, text} = useSyncDescription();
+  const {t} = useTranslation();
+  const {condition, title, waitingCount, lastSyncText} = useSyncSummary();
+  const hasFailed = condition === 'failed';
+  const color = hasFailed ? 'warning' : 'textSecondary';
+  const waitingText =
+    !hasFailed && waitingCount > 0 && t('sync.waiting', {count: waitingCount});
   return (
     <Row gap="xs">
-      <Icon icon={icon} color="textSecondary" size={SIZES.smallIcon} />
-      <AppText variant="secondary">{text}</AppText>
+      <Icon
+        icon={CONDITION_STYLES[condition].icon}
+        color={color}
+        size={SIZES.smallIcon}
+      />
+      <AppText variant="secondary" color={color} style={styles.text}>
+        {condition === 'synced'
+          ? lastSyncText
+          : joinParts([title, waitingText])}
+      </AppText>
     </Row>
   );
 }
+
+const styles = StyleSheet.create({text: {flexShrink: 1}});
