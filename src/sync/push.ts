@@ -1,6 +1,7 @@
 import {eq} from 'drizzle-orm';
 import {ApiError} from '../api/ApiError';
 import type {Connection} from '../database/database';
+import {findRecord} from '../database/records';
 import {droppedEdits, serverCopies, type QueueItem} from '../database/schema';
 import type {ServerRecord, UpdateBodies} from '../domain/records';
 import {ensureMediaUploaded, MissingFileError, uploadMediaFile} from './media';
@@ -25,13 +26,14 @@ export interface PushResult {
   retryDelayMs?: number;
 }
 
-async function hasServerCopy(connection: Connection, recordId: string) {
-  return (
-    (await connection.$count(
-      serverCopies,
-      eq(serverCopies.recordId, recordId),
-    )) > 0
+/** False if the server has never returned the item's record. */
+async function wasOnServer(connection: Connection, item: QueueItem) {
+  const record = await findRecord(connection, item.entity, item.recordId);
+  const copyCount = await connection.$count(
+    serverCopies,
+    eq(serverCopies.recordId, item.recordId),
   );
+  return record?.version !== 0 || copyCount > 0;
 }
 
 async function recordRefusal(
@@ -50,7 +52,7 @@ async function recordRefusal(
   } else if (
     code === 'not_found' &&
     item.operation === 'delete' &&
-    !(await hasServerCopy(connection, item.recordId))
+    !(await wasOnServer(connection, item))
   ) {
     // The withdrawn create never arrived, so there is nothing to delete.
     await endQueueItems(connection, [item]);
