@@ -10,7 +10,11 @@ import {createPlant} from './plant';
 
 export const PHOTO_BYTES = new Uint8Array([0xff, 0xd8, 0xff, 1, 2, 3]);
 
-beforeEach(() => jest.useFakeTimers({doNotFake: ['nextTick', 'setImmediate', 'queueMicrotask']}));
+beforeEach(() =>
+  jest.useFakeTimers({
+    doNotFake: ['nextTick', 'setImmediate', 'queueMicrotask'],
+  }),
+);
 
 export function createApiError(status, code, field = null) {
   return new ApiError(status, {code, message: `${code} message`, field});
@@ -31,8 +35,12 @@ export async function startSyncPhone(plant = createPlant(), services = {}) {
 
     waitUntilIdle: () => phone.session.syncLoop.waitUntilIdle(),
     listQueue: () => phone.session.database.read(listQueueItems),
-    findRecord: (entity, id) => phone.session.database.read(connection => findRecord(connection, entity, id)),
-    hasFile: (key, kind = 'photo') => phone.session.fileStore.hasFile(getMediaFileName({key, kind})),
+    findRecord: (entity, id) =>
+      phone.session.database.read(connection =>
+        findRecord(connection, entity, id),
+      ),
+    hasFile: (key, kind = 'photo') =>
+      phone.session.fileStore.hasFile(getMediaFileName({key, kind})),
 
     async commit(work) {
       const result = await phone.session.commit(work);
@@ -40,12 +48,22 @@ export async function startSyncPhone(plant = createPlant(), services = {}) {
       return result;
     },
     saveReading: (overrides = {}) =>
-      phone.commit(writer => writer.create('reading', buildPointReading(plant.point, overrides))),
+      phone.commit(writer =>
+        writer.create('reading', buildPointReading(plant.point, overrides)),
+      ),
     async savePhoto(action) {
-      const mediaKey = await createMediaFile(phone.session, plant.site.id, 'photo', PHOTO_BYTES);
-      return phone.commit(writer => writer.create('evidence', buildEvidence(action, {mediaKey})));
+      const mediaKey = await createMediaFile(
+        phone.session,
+        plant.site.id,
+        'photo',
+        PHOTO_BYTES,
+      );
+      return phone.commit(writer =>
+        writer.create('evidence', buildEvidence(action, {mediaKey})),
+      );
     },
-    saveAction: () => phone.commit(writer => writer.create('action', buildAction(plant.asset))),
+    saveAction: () =>
+      phone.commit(writer => writer.create('action', buildAction(plant.asset))),
     async syncNow() {
       await phone.session.syncLoop.requestSync();
       await phone.waitUntilIdle();
@@ -69,5 +87,7 @@ export async function startSyncPhone(plant = createPlant(), services = {}) {
 /** Inserts a record that another user wrote. */
 export function insertForeignRecord(server, entity, body) {
   const record = server.insertRecord(entity, body);
-  return Object.assign(record, {['userId' in record ? 'userId' : 'createdBy']: 'another-user'});
+  return Object.assign(record, {
+    ['userId' in record ? 'userId' : 'createdBy']: 'another-user',
+  });
 }

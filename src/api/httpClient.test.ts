@@ -1,7 +1,10 @@
 import axios, {AxiosError} from 'axios';
 import {createHttpClient} from './httpClient';
 
-const UNAUTHORIZED = {status: 401, data: {code: 'unauthorized', message: 'refused'}};
+const UNAUTHORIZED = {
+  status: 401,
+  data: {code: 'unauthorized', message: 'refused'},
+};
 const REFRESHED = {status: 200, data: {accessToken: 'fresh'}};
 const NO_RESPONSE = null;
 
@@ -20,10 +23,17 @@ function createClient(respond) {
   const onSessionExpired = jest.fn();
   const client = createHttpClient({
     serverUrl: 'https://cm.example.com',
-    tokenStore: {getTokens: async () => tokens, setTokens: async value => (tokens = value)},
+    tokenStore: {
+      getTokens: async () => tokens,
+      setTokens: async value => (tokens = value),
+    },
     onSessionExpired,
   });
-  return {send: () => client.send({url: '/account'}), requests, onSessionExpired};
+  return {
+    send: () => client.send({url: '/account'}),
+    requests,
+    onSessionExpired,
+  };
 }
 
 function respondToRefreshWith(refreshResponse) {
@@ -31,7 +41,9 @@ function respondToRefreshWith(refreshResponse) {
     if (url === '/auth/refresh') {
       return refreshResponse;
     }
-    return headers.Authorization === 'Bearer fresh' ? {status: 200, data: 'account'} : UNAUTHORIZED;
+    return headers.Authorization === 'Bearer fresh'
+      ? {status: 200, data: 'account'}
+      : UNAUTHORIZED;
   };
 }
 
@@ -43,7 +55,9 @@ it('shares one refresh between concurrent requests', async () => {
 });
 
 it('signs out when the server refuses the refresh', async () => {
-  const {send, onSessionExpired} = createClient(respondToRefreshWith(UNAUTHORIZED));
+  const {send, onSessionExpired} = createClient(
+    respondToRefreshWith(UNAUTHORIZED),
+  );
 
   await expect(send()).rejects.toMatchObject({status: 401});
   expect(onSessionExpired).toHaveBeenCalled();
@@ -52,7 +66,10 @@ it('signs out when the server refuses the refresh', async () => {
 it.each([
   ['the request fails for lack of network', () => NO_RESPONSE],
   ['the refresh fails for lack of network', respondToRefreshWith(NO_RESPONSE)],
-  ['a gateway fails the refresh', respondToRefreshWith({status: 503, data: ''})],
+  [
+    'a gateway fails the refresh',
+    respondToRefreshWith({status: 503, data: ''}),
+  ],
   ['a proxy answers 401', () => ({status: 401, data: '<html></html>'})],
 ])('does not sign out when %s', async (_, respond) => {
   const {send, onSessionExpired} = createClient(respond);
@@ -61,11 +78,14 @@ it.each([
   expect(onSessionExpired).not.toHaveBeenCalled();
 });
 
-it.each([502, 503, 504])('reports status %i of a gateway as unreachable', async status => {
-  const {send} = createClient(() => ({status, data: '<html></html>'}));
+it.each([502, 503, 504])(
+  'reports status %i of a gateway as unreachable',
+  async status => {
+    const {send} = createClient(() => ({status, data: '<html></html>'}));
 
-  await expect(send()).rejects.toMatchObject({code: 'unreachable'});
-});
+    await expect(send()).rejects.toMatchObject({code: 'unreachable'});
+  },
+);
 
 it('sets a timeout of 20 s', async () => {
   const {send, requests} = createClient(() => ({status: 200}));

@@ -10,7 +10,11 @@ beforeEach(async () => {
   global.WebSocket = jest.fn(() => socket);
   listener = {onVersions: jest.fn(), onClose: jest.fn()};
   const tokenStore = {getTokens: async () => ({accessToken: 'access'})};
-  closeConnection = openLiveConnection('https://cm.example.com/api', tokenStore, listener);
+  closeConnection = openLiveConnection(
+    'https://cm.example.com/api',
+    tokenStore,
+    listener,
+  );
   await jest.advanceTimersByTimeAsync(0);
 });
 

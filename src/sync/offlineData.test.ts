@@ -1,7 +1,16 @@
 import range from 'lodash/range';
 import {v4 as createUuid} from 'uuid';
-import {buildAction, buildEvidence, buildPointReading, buildRoute} from '../../dev/builders';
-import {createApiError, PHOTO_BYTES, startSyncPhone} from '../../test/syncPhone';
+import {
+  buildAction,
+  buildEvidence,
+  buildPointReading,
+  buildRoute,
+} from '../../dev/builders';
+import {
+  createApiError,
+  PHOTO_BYTES,
+  startSyncPhone,
+} from '../../test/syncPhone';
 import {trimReadingHistory} from '../database/offlineData';
 import {listPointReadings} from '../database/readings';
 import {removeRecord} from '../database/records';
@@ -21,21 +30,32 @@ function insertReading(ageHours = 0) {
   const photoKey = createUuid();
   phone.server.media.set(photoKey, PHOTO_BYTES);
   const takenAt = new Date(Date.now() - ageHours * HOUR_MS).toISOString();
-  return phone.server.insertRecord('reading', buildPointReading(phone.point, {takenAt, photoKey}));
+  return phone.server.insertRecord(
+    'reading',
+    buildPointReading(phone.point, {takenAt, photoKey}),
+  );
 }
 
 /** Returns a reading that is on the server, before the phone's cursor and not on the phone. */
 async function insertOldReading() {
   const reading = insertReading(1_000);
   await phone.syncNow();
-  await phone.session.database.write(connection => removeRecord(connection, 'reading', reading.id));
+  await phone.session.database.write(connection =>
+    removeRecord(connection, 'reading', reading.id),
+  );
   return reading;
 }
 
-const insertRoute = () => phone.server.insertRecord('route', buildRoute([phone.point]));
-const openPhoto = ({photoKey}) => ensureMediaFile(phone.session, phone.site.id, {key: photoKey, kind: 'photo'});
-const listStoredFlags = readings => Promise.all(readings.map(({photoKey}) => phone.hasFile(photoKey)));
-const listReadings = () => phone.session.database.read(connection => listPointReadings(connection, phone.point.id));
+const insertRoute = () =>
+  phone.server.insertRecord('route', buildRoute([phone.point]));
+const openPhoto = ({photoKey}) =>
+  ensureMediaFile(phone.session, phone.site.id, {key: photoKey, kind: 'photo'});
+const listStoredFlags = readings =>
+  Promise.all(readings.map(({photoKey}) => phone.hasFile(photoKey)));
+const listReadings = () =>
+  phone.session.database.read(connection =>
+    listPointReadings(connection, phone.point.id),
+  );
 
 describe('offline data', () => {
   it('holds the files of the latest and the baseline reading of a route point', async () => {
@@ -45,7 +65,11 @@ describe('offline data', () => {
 
     await phone.syncNow();
 
-    expect(await listStoredFlags([latest, previous, baseline])).toEqual([true, false, true]);
+    expect(await listStoredFlags([latest, previous, baseline])).toEqual([
+      true,
+      false,
+      true,
+    ]);
   });
 
   it('holds no files of a point that is on no route', async () => {
@@ -67,8 +91,14 @@ describe('offline data', () => {
 
   it('holds an old reading that becomes evidence', async () => {
     const {id} = await insertOldReading();
-    const action = phone.server.insertRecord('action', buildAction(phone.asset));
-    phone.server.insertRecord('evidence', buildEvidence(action, {readingId: id}));
+    const action = phone.server.insertRecord(
+      'action',
+      buildAction(phone.asset),
+    );
+    phone.server.insertRecord(
+      'evidence',
+      buildEvidence(action, {readingId: id}),
+    );
 
     await phone.syncNow();
 
@@ -88,7 +118,9 @@ describe('offline data', () => {
   it('repeats a failed download by itself', async () => {
     const reading = insertReading();
     insertRoute();
-    phone.api.downloadMedia.mockRejectedValueOnce(createApiError(500, 'http_500'));
+    phone.api.downloadMedia.mockRejectedValueOnce(
+      createApiError(500, 'http_500'),
+    );
     await phone.syncNow();
 
     await phone.advanceTime(15_000);
@@ -106,8 +138,14 @@ describe('older readings', () => {
 
     await loadOlderReadings(phone.session, phone.point.id);
 
-    expect(phone.api.listPointReadings).toHaveBeenLastCalledWith(phone.point.id, newer.id);
-    expect(await listReadings()).toMatchObject([{id: newer.id}, {id: older.id}]);
+    expect(phone.api.listPointReadings).toHaveBeenLastCalledWith(
+      phone.point.id,
+      newer.id,
+    );
+    expect(await listReadings()).toMatchObject([
+      {id: newer.id},
+      {id: older.id},
+    ]);
   });
 
   it('trims to the last 24, the baseline and the unsynced readings', async () => {
@@ -116,9 +154,13 @@ describe('older readings', () => {
     phone.server.updateRecord(phone.point.id, {baselineReadingId: baseline.id});
     await phone.syncNow();
     await phone.setOnline(false);
-    const unsynced = await phone.saveReading({takenAt: new Date(0).toISOString()});
+    const unsynced = await phone.saveReading({
+      takenAt: new Date(0).toISOString(),
+    });
 
-    await phone.session.database.write(connection => trimReadingHistory(connection, 10));
+    await phone.session.database.write(connection =>
+      trimReadingHistory(connection, 10),
+    );
 
     expect((await listReadings()).map(({id}) => id)).toEqual(
       [...readings.slice(0, 24), baseline, unsynced].map(({id}) => id),
@@ -141,7 +183,9 @@ describe('the media cache', () => {
 
   it('never evicts an unsynced file', async () => {
     const action = await phone.saveAction();
-    phone.api.sendMutation.mockRejectedValue(createApiError(409, 'evidence_limit'));
+    phone.api.sendMutation.mockRejectedValue(
+      createApiError(409, 'evidence_limit'),
+    );
     const uploadedPhoto = await phone.savePhoto(action);
     await phone.setOnline(false);
     const waitingPhoto = await phone.savePhoto(action);

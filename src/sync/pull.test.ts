@@ -15,15 +15,21 @@ it('applies a tombstone', async () => {
 
   await phone.syncNow();
 
-  expect(await phone.findRecord('point', phone.point.id)).toMatchObject({deletedAt});
+  expect(await phone.findRecord('point', phone.point.id)).toMatchObject({
+    deletedAt,
+  });
 });
 
 it('ignores a row with a lower version', async () => {
   const staleAsset = {...phone.asset, name: 'Old name', version: 1};
 
-  await phone.session.database.write(connection => applyServerRecords(connection, {node: [staleAsset]}));
+  await phone.session.database.write(connection =>
+    applyServerRecords(connection, {node: [staleAsset]}),
+  );
 
-  expect((await phone.findRecord('node', staleAsset.id)).name).toBe('Cooling pump');
+  expect((await phone.findRecord('node', staleAsset.id)).name).toBe(
+    'Cooling pump',
+  );
 });
 
 describe('when the pull of one site fails', () => {
@@ -55,7 +61,9 @@ describe('when the user loses access to a site', () => {
     syncedPhoto = await phone.savePhoto(action);
     await phone.setOnline(false);
     unsyncedPhoto = await phone.savePhoto(action);
-    await phone.commit(writer => writer.update('point', phone.point.id, {fmax: 1000}));
+    await phone.commit(writer =>
+      writer.update('point', phone.point.id, {fmax: 1000}),
+    );
     phone.server.user.siteIds = [];
     phone.server.refusal = createApiError(404, 'not_found', 'siteId');
     await phone.setOnline(true);

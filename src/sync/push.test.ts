@@ -1,7 +1,11 @@
 import {buildAsset} from '../../dev/builders';
 import {createFakeApi} from '../../test/fakeApi';
 import {openPhoneSession} from '../../test/phone';
-import {createApiError, PHOTO_BYTES, startSyncPhone} from '../../test/syncPhone';
+import {
+  createApiError,
+  PHOTO_BYTES,
+  startSyncPhone,
+} from '../../test/syncPhone';
 import {createUnreachableError} from '../api/ApiError';
 import {discardFailedItem, retryQueueItem} from '../operations/queueItems';
 import {getMediaFileName} from './media';
@@ -27,7 +31,9 @@ it('uploads offline writes in order on reconnecting', async () => {
 
   await phone.setOnline(true);
 
-  expect(phone.server.listRecords('reading').map(({id}) => id)).toEqual(readings.map(({id}) => id));
+  expect(phone.server.listRecords('reading').map(({id}) => id)).toEqual(
+    readings.map(({id}) => id),
+  );
 });
 
 describe('backoff', () => {
@@ -97,7 +103,9 @@ describe('backoff', () => {
 
     await exhaustRetries();
 
-    expect(await phone.listQueue()).toMatchObject([{state: 'local', failureCount: 0}]);
+    expect(await phone.listQueue()).toMatchObject([
+      {state: 'local', failureCount: 0},
+    ]);
   });
 });
 
@@ -123,7 +131,10 @@ it('makes no duplicate when the reply is lost', async () => {
   await phone.advanceTime(5_000);
 
   const [[first], [second]] = phone.api.sendMutation.mock.calls;
-  expect(second).toMatchObject({mutationId: first.mutationId, body: first.body});
+  expect(second).toMatchObject({
+    mutationId: first.mutationId,
+    body: first.body,
+  });
   expect(phone.server.listRecords('reading')).toHaveLength(1);
 });
 
@@ -154,7 +165,9 @@ describe('a refused item', () => {
     await phone.restartApp();
 
     expect(phone.api.sendMutation).toHaveBeenCalledTimes(1);
-    expect(await phone.listQueue()).toMatchObject([{state: 'failed', failure: {code: 'forbidden'}}]);
+    expect(await phone.listQueue()).toMatchObject([
+      {state: 'failed', failure: {code: 'forbidden'}},
+    ]);
   });
 
   it('holds back only the items that depend on it', async () => {
@@ -164,7 +177,10 @@ describe('a refused item', () => {
 
     await phone.saveReading();
 
-    expect((await phone.listQueue()).map(item => item.recordId)).toEqual([action.id, photo.id]);
+    expect((await phone.listQueue()).map(item => item.recordId)).toEqual([
+      action.id,
+      photo.id,
+    ]);
   });
 
   it('is discarded together with its dependants', async () => {
@@ -181,13 +197,18 @@ describe('a refused item', () => {
   it('reverts to the latest server row when its edit is discarded', async () => {
     const {id} = phone.asset;
     refuseNextWrite();
-    await phone.commit(writer => writer.update('node', id, {name: 'Local name'}));
+    await phone.commit(writer =>
+      writer.update('node', id, {name: 'Local name'}),
+    );
     phone.server.updateRecord(id, {name: 'Server name'});
     await phone.syncNow();
 
     await discardFailedItem(phone.session, (await phone.listQueue())[0]);
 
-    expect(await phone.findRecord('node', id)).toMatchObject({name: 'Server name', syncState: 'synced'});
+    expect(await phone.findRecord('node', id)).toMatchObject({
+      name: 'Server name',
+      syncState: 'synced',
+    });
   });
 
   it('keeps the photo of an eleventh evidence item across a restart', async () => {
@@ -207,11 +228,15 @@ it('fails an item at once if its file is missing', async () => {
   const action = await phone.saveAction();
   await phone.setOnline(false);
   const {mediaKey} = await phone.savePhoto(action);
-  await phone.session.fileStore.deleteFile(getMediaFileName({key: mediaKey, kind: 'photo'}));
+  await phone.session.fileStore.deleteFile(
+    getMediaFileName({key: mediaKey, kind: 'photo'}),
+  );
 
   await phone.setOnline(true);
 
-  expect(await phone.listQueue()).toMatchObject([{state: 'failed', failure: {code: 'file_missing'}}]);
+  expect(await phone.listQueue()).toMatchObject([
+    {state: 'failed', failure: {code: 'file_missing'}},
+  ]);
 });
 
 it('commits neither the record nor its queue item when the transaction fails', async () => {

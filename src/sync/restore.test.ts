@@ -1,6 +1,17 @@
-import {buildArea, buildAsset, buildPoint, buildPointReading, buildSite} from '../../dev/builders';
+import {
+  buildArea,
+  buildAsset,
+  buildPoint,
+  buildPointReading,
+  buildSite,
+} from '../../dev/builders';
 import {createPlant} from '../../test/plant';
-import {createApiError, insertForeignRecord, PHOTO_BYTES, startSyncPhone} from '../../test/syncPhone';
+import {
+  createApiError,
+  insertForeignRecord,
+  PHOTO_BYTES,
+  startSyncPhone,
+} from '../../test/syncPhone';
 
 let phone;
 let restoreBackup;
@@ -20,11 +31,18 @@ it("sends the user's own lost records again", async () => {
 
   await phone.syncNow();
 
-  expect(await phone.findRecord('reading', id)).toEqual({...phone.server.getRecord(id), syncState: 'synced'});
+  expect(await phone.findRecord('reading', id)).toEqual({
+    ...phone.server.getRecord(id),
+    syncState: 'synced',
+  });
 });
 
 it("removes another user's lost records", async () => {
-  const {id} = insertForeignRecord(phone.server, 'reading', buildPointReading(phone.point));
+  const {id} = insertForeignRecord(
+    phone.server,
+    'reading',
+    buildPointReading(phone.point),
+  );
   await phone.syncNow();
   restoreBackup();
 
@@ -40,7 +58,9 @@ it('takes a restored row although its version is lower', async () => {
 
   await phone.syncNow();
 
-  expect((await phone.findRecord('site', phone.site.id)).name).toBe('Northgate Mill');
+  expect((await phone.findRecord('site', phone.site.id)).name).toBe(
+    'Northgate Mill',
+  );
 });
 
 it('sends a parent before its child', async () => {
@@ -56,13 +76,17 @@ it('sends a parent before its child', async () => {
 
   await phone.syncNow();
 
-  expect(listSentRecordIds().filter(id => id === area.id || id === asset.id)).toEqual([area.id, asset.id]);
+  expect(
+    listSentRecordIds().filter(id => id === area.id || id === asset.id),
+  ).toEqual([area.id, asset.id]);
 });
 
 it('sends a lost record ahead of its queued edit', async () => {
   const action = await phone.saveAction();
   await phone.setOnline(false);
-  await phone.commit(writer => writer.update('action', action.id, {title: 'Edited offline'}));
+  await phone.commit(writer =>
+    writer.update('action', action.id, {title: 'Edited offline'}),
+  );
   restoreBackup();
 
   await phone.setOnline(true);
@@ -72,7 +96,9 @@ it('sends a lost record ahead of its queued edit', async () => {
 
 it('creates a site that is missing from the backup again', async () => {
   const site = await phone.commit(writer => writer.create('site', buildSite()));
-  const asset = await phone.commit(writer => writer.create('node', buildAsset(site)));
+  const asset = await phone.commit(writer =>
+    writer.create('node', buildAsset(site)),
+  );
   restoreBackup();
 
   await phone.syncNow();
@@ -84,21 +110,29 @@ it('creates a site that is missing from the backup again', async () => {
 it("keeps own records as failed when another user's site is missing from the backup", async () => {
   const site = insertForeignRecord(phone.server, 'site', buildSite());
   await phone.syncNow();
-  const asset = await phone.commit(writer => writer.create('node', buildAsset(site)));
+  const asset = await phone.commit(writer =>
+    writer.create('node', buildAsset(site)),
+  );
   restoreBackup();
 
   await phone.syncNow();
 
-  expect(await phone.listQueue()).toMatchObject([{recordId: asset.id, failure: {code: 'site_access_lost'}}]);
+  expect(await phone.listQueue()).toMatchObject([
+    {recordId: asset.id, failure: {code: 'site_access_lost'}},
+  ]);
 });
 
 it('uploads a file again that the server has lost', async () => {
   const {mediaKey} = await phone.savePhoto(await phone.saveAction());
   phone.server.media.clear();
-  phone.api.sendMutation.mockRejectedValueOnce(createApiError(404, 'not_found', 'mediaKey'));
+  phone.api.sendMutation.mockRejectedValueOnce(
+    createApiError(404, 'not_found', 'mediaKey'),
+  );
 
   await phone.commit(writer =>
-    writer.update('evidence', phone.server.listRecords('evidence')[0].id, {mediaKey}),
+    writer.update('evidence', phone.server.listRecords('evidence')[0].id, {
+      mediaKey,
+    }),
   );
 
   expect(phone.server.media.get(mediaKey)).toEqual(PHOTO_BYTES);
@@ -107,7 +141,9 @@ it('uploads a file again that the server has lost', async () => {
 
 it('requeues a refused reading when its point is back on the server', async () => {
   const point = buildPoint(phone.asset);
-  phone.api.sendMutation.mockRejectedValueOnce(createApiError(404, 'not_found', 'pointId'));
+  phone.api.sendMutation.mockRejectedValueOnce(
+    createApiError(404, 'not_found', 'pointId'),
+  );
   await phone.saveReading({pointId: point.id});
   insertForeignRecord(phone.server, 'point', point);
 
@@ -121,7 +157,9 @@ it('recovers from an expired sync cursor when the epoch was not rotated', async 
   const {id} = await phone.saveReading();
   restoreBackup();
   phone.server.epoch = epoch;
-  phone.api.getChanges.mockRejectedValueOnce(createApiError(409, 'sync_cursor_expired'));
+  phone.api.getChanges.mockRejectedValueOnce(
+    createApiError(409, 'sync_cursor_expired'),
+  );
 
   await phone.syncNow();
 

@@ -79,7 +79,9 @@ it('pulls a change by another user in the middle of an upload', async () => {
 });
 
 it('resolves requestSync before the history has downloaded', async () => {
-  await phone.session.database.write(connection => connection.update(siteCursors).set({isHistoryLoaded: false}));
+  await phone.session.database.write(connection =>
+    connection.update(siteCursors).set({isHistoryLoaded: false}),
+  );
   let sendHistory;
   const history = new Promise(resolve => (sendHistory = resolve));
   phone.api.getHistory.mockReturnValueOnce(history);

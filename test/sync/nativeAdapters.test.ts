@@ -16,7 +16,8 @@ jest.mock('@dr.pogodin/react-native-fs', () => ({
   readFile: async path => mockDisk.files.get(path),
   writeFile: async (path, content) => mockDisk.files.set(path, content),
   unlink: async path => mockDisk.files.delete(path),
-  moveFile: async (from, to) => mockDisk.files.set(to, mockDisk.files.get(from)),
+  moveFile: async (from, to) =>
+    mockDisk.files.set(to, mockDisk.files.get(from)),
   readdir: async directory =>
     [...mockDisk.files.keys()]
       .filter(path => path.startsWith(`${directory}/`))
@@ -33,13 +34,18 @@ jest.mock('@react-native-community/netinfo', () => ({
 
 function moveDocumentsDirectory(newPath) {
   mockDisk.files = new Map(
-    [...mockDisk.files].map(([path, content]) => [path.replace(mockDisk.documentsPath, newPath), content]),
+    [...mockDisk.files].map(([path, content]) => [
+      path.replace(mockDisk.documentsPath, newPath),
+      content,
+    ]),
   );
   mockDisk.documentsPath = newPath;
 }
 
 it('syncs on Wi-Fi that reaches the server but not the internet', async () => {
-  const phone = await startSyncPhone(createPlant(), {networkMonitor: createNetworkMonitor()});
+  const phone = await startSyncPhone(createPlant(), {
+    networkMonitor: createNetworkMonitor(),
+  });
 
   const {id} = await phone.saveReading();
 
@@ -54,5 +60,7 @@ it('opens an unsynced file after an update has moved the documents directory', a
   moveDocumentsDirectory('/container-2/Documents');
   await phone.restartApp();
 
-  expect(await readMediaFile(phone.session, siteId, {key: mediaKey, kind: 'photo'})).toEqual(PHOTO_BYTES);
+  expect(
+    await readMediaFile(phone.session, siteId, {key: mediaKey, kind: 'photo'}),
+  ).toEqual(PHOTO_BYTES);
 });
