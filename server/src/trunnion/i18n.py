@@ -34,7 +34,8 @@ def flatten_messages(prefix: str, messages: dict[str, Any]) -> Iterator[tuple[st
 
 @cache
 def load_messages(language: Language) -> dict[str, str]:
-    messages: dict[str, str] = {}
+    """English is the fallback for a missing key, as in the app."""
+    messages = {} if language == Language.ENGLISH else dict(load_messages(Language.ENGLISH))
     for path in (ASSETS_DIRECTORY / "locales" / language).glob("*.json"):
         messages.update(flatten_messages(path.stem, json.loads(path.read_bytes())))
     return messages

@@ -7,9 +7,8 @@ from typing import Annotated
 from uuid import UUID
 
 import typer
-from sqlalchemy.ext.asyncio import AsyncSession
 
-from trunnion.database import create_database_engine
+from trunnion.database import open_session_factory
 from trunnion.i18n import Language, Translator
 from trunnion.register.parser import Register, parse_register
 from trunnion.register.problems import format_problem
@@ -52,17 +51,13 @@ def check_register(file: RegisterPath) -> None:
 
 
 async def run_import(register: Register, site_id: UUID, is_dry_run: bool) -> ImportSummary:
-    engine = create_database_engine(DatabaseSettings())
-    try:
-        async with AsyncSession(engine) as session, session.begin():
-            site = await session.get(Site, site_id)
-            if site is None or site.deleted_at is not None:
-                raise typer.BadParameter(f"site {site_id} was not found", param_hint="--site")
-            if is_dry_run:
-                return await preview_import(session, site_id, register)
-            return await apply_import(session, site_id, site.created_by, register)
-    finally:
-        await engine.dispose()
+    async with open_session_factory(DatabaseSettings()) as factory, factory.begin() as session:
+        site = await session.get(Site, site_id)
+        if site is None or site.deleted_at is not None:
+            raise typer.BadParameter(f"site {site_id} was not found", param_hint="--site")
+        if is_dry_run:
+            return await preview_import(session, site_id, register)
+        return await apply_import(session, site_id, site.created_by, register)
 
 
 @app.command()
