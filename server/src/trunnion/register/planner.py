@@ -148,7 +148,14 @@ class ImportPlanner:
         attributes = get_attributes(changed_values, POINT_ATTRIBUTE_COLUMNS)
         self.add_update(
             PlannedWrite(
-                "point", point, False, point.name, asset_name, attributes, old_values, changed_values
+                "point",
+                point,
+                False,
+                point.name,
+                asset_name,
+                attributes,
+                old_values,
+                changed_values,
             )
         )
 

@@ -57,7 +57,9 @@ async def apply_import(
             "created_at": get_current_time(),
         }
         for entity in ENTITIES:
-            new_records = [write.record for write in plan.writes if write.is_new and write.entity == entity]
+            new_records = [
+                write.record for write in plan.writes if write.is_new and write.entity == entity
+            ]
             await insert_records(session, new_records, shared_attributes)
         for write in plan.writes:
             if not write.is_new:

@@ -56,7 +56,9 @@ class ChartFrame:
     ) -> None:
         text = shorten_text(text, font, size, self.right)
         self.drawing.add(
-            String(*position, text, textAnchor=anchor, fillColor=color, fontName=font, fontSize=size)
+            String(
+                *position, text, textAnchor=anchor, fillColor=color, fontName=font, fontSize=size
+            )
         )
 
     def draw_title(self, title: str, subtitle: str) -> None:

@@ -49,7 +49,9 @@ def create_trend_chart(trend: Trend, wording: ReportWording, width: float) -> Dr
     values = [value for _, value in series] + list(limits)
     x_range = (request.start_time.timestamp(), request.end_time.timestamp())
     frame = ChartFrame(width, x_range, list_round_ticks(min(values), max(values), 4))
-    frame.draw_title(point.name, join_parts(wording.get_text("trend"), wording.get_unit_label(point)))
+    frame.draw_title(
+        point.name, join_parts(wording.get_text("trend"), wording.get_unit_label(point))
+    )
     frame.draw_axes(list_date_labels(wording), wording.translator.format_number)
     for limit, color in limits.items():
         frame.draw_dashed_line(x_range[0], limit, x_range[1], limit, color)
@@ -73,7 +75,8 @@ def draw_markers(frame: ChartFrame, spectrum: Spectrum, wording: ReportWording) 
     markers = [
         (frequency_hz, f"{wording.translator.format_number(frequency_hz, 1)} Hz", True)
         for finding in spectrum.condition.findings
-        if finding.fault == Fault.BEARING and (frequency_hz := finding.parameters.get("frequencyHz"))
+        if finding.fault == Fault.BEARING
+        and (frequency_hz := finding.parameters.get("frequencyHz"))
     ]
     if spectrum.reading.metrics and (rpm := spectrum.reading.metrics.rpm):
         markers += [(order * rpm / 60, f"{order}×", False) for order in (1, 2, 3)]

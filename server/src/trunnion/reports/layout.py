@@ -54,7 +54,13 @@ def create_badge(label: str, tone: str) -> Drawing:
     return Drawing(width, BADGE_HEIGHT, create_pill(width, BADGE_HEIGHT, fill), text)
 
 
-def create_panel(content: Sequence[Flowable], fill: Color, width: float, padding: int = 10, height: float | None = None) -> Table:
+def create_panel(
+    content: Sequence[Flowable],
+    fill: Color,
+    width: float,
+    padding: int = 10,
+    height: float | None = None,
+) -> Table:
     sides = ["LEFT", "RIGHT", "TOP", "BOTTOM"]
     style: list[Any] = [("BACKGROUND", (0, 0), (-1, -1), fill), ("VALIGN", (0, 0), (-1, -1), "TOP")]
     style += [(f"{side}PADDING", (0, 0), (-1, -1), padding) for side in sides]

@@ -73,7 +73,9 @@ class ReportWording:
             )
         )
         decimals = unit.decimals
-        while decimals < MAX_DECIMALS and get_reading_status(round(value, decimals), limits) != status:
+        while (
+            decimals < MAX_DECIMALS and get_reading_status(round(value, decimals), limits) != status
+        ):
             decimals += 1
         return self.translator.format_number(value, decimals)
 
