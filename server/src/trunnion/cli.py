@@ -13,6 +13,7 @@ from trunnion.app import create_app
 from trunnion.database import run_with_session
 from trunnion.errors import ApiError, get_validation_message
 from trunnion.logs import configure_logging
+from trunnion.register import cli as register_cli
 from trunnion.settings import DatabaseSettings, Settings, WorkerSettings
 from trunnion.startup import (
     ALEMBIC_CONFIG_PATH,
@@ -27,6 +28,7 @@ from trunnion.users.service import insert_admin
 from trunnion.worker import run_worker
 
 app = typer.Typer(no_args_is_help=True, pretty_exceptions_enable=False)
+app.add_typer(register_cli.app)
 
 
 @app.command()

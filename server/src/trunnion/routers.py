@@ -4,6 +4,7 @@ from trunnion.actions.router import router as actions_router
 from trunnion.auth.router import router as auth_router
 from trunnion.evidence.router import router as evidence_router
 from trunnion.health.router import router as health_router
+from trunnion.jobs.router import router as jobs_router
 from trunnion.magic_links.router import router as magic_links_router
 from trunnion.media.router import router as media_router
 from trunnion.nodes.router import router as nodes_router
@@ -21,6 +22,7 @@ ROUTERS = [
     auth_router,
     evidence_router,
     health_router,
+    jobs_router,
     magic_links_router,
     live_router,
     media_router,

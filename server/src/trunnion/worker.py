@@ -9,11 +9,17 @@ from trunnion.logs import configure_logging
 from trunnion.settings import DatabaseSettings, Settings
 
 # The modules that define tasks. Importing the routers registers every model.
-TASK_MODULES = ["trunnion.routers", "trunnion.cleanup", "trunnion.magic_links.tasks"]
+TASK_MODULES = [
+    "trunnion.routers",
+    "trunnion.cleanup",
+    "trunnion.jobs.tasks",
+    "trunnion.magic_links.tasks",
+]
 
 INTERVAL_SECONDS_BY_TASK = {
     "trunnion.magic_links.tasks.resend_dropped_mail": 60,
     "trunnion.cleanup.delete_expired_rows": 300,
+    "trunnion.jobs.tasks.clean_up_jobs": 300,
 }
 
 

@@ -1,7 +1,7 @@
 import asyncio
 from uuid import UUID
 
-from trunnion.database import open_session_factory
+from trunnion.database import open_session_factory, run_with_session
 from trunnion.jobs.runner import execute_job, expire_jobs
 from trunnion.settings import Settings
 from trunnion.worker import celery_app
@@ -18,8 +18,4 @@ def run_job(job_id: str) -> None:
 
 @celery_app.task
 def clean_up_jobs() -> None:
-    async def expire(settings: Settings) -> None:
-        async with open_session_factory(settings) as factory, factory.begin() as session:
-            await expire_jobs(session, settings.media_directory)
-
-    asyncio.run(expire(Settings()))
+    run_with_session(lambda session: expire_jobs(session, Settings().media_directory))

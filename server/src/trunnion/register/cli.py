@@ -1,14 +1,14 @@
 """The `check-register` and `import-register` commands."""
 
-import asyncio
 import json
 from pathlib import Path
 from typing import Annotated
 from uuid import UUID
 
 import typer
+from sqlalchemy.ext.asyncio import AsyncSession
 
-from trunnion.database import open_session_factory
+from trunnion.database import run_with_session
 from trunnion.i18n import Language, Translator
 from trunnion.register.parser import Register, parse_register
 from trunnion.register.problems import format_problem
@@ -17,6 +17,7 @@ from trunnion.register.service import apply_import, preview_import
 from trunnion.register.table import MAX_FILE_MEGABYTES, MEGABYTE
 from trunnion.settings import DatabaseSettings
 from trunnion.sites.models import Site
+from trunnion.startup import load_settings, require_current_schema
 
 RegisterPath = Annotated[Path, typer.Argument(exists=True, dir_okay=False, help="CSV or XLSX.")]
 
@@ -50,14 +51,15 @@ def check_register(file: RegisterPath) -> None:
     typer.echo(json.dumps(rows, indent=2, ensure_ascii=False))
 
 
-async def run_import(register: Register, site_id: UUID, is_dry_run: bool) -> ImportSummary:
-    async with open_session_factory(DatabaseSettings()) as factory, factory.begin() as session:
-        site = await session.get(Site, site_id)
-        if site is None or site.deleted_at is not None:
-            raise typer.BadParameter(f"site {site_id} was not found", param_hint="--site")
-        if is_dry_run:
-            return await preview_import(session, site_id, register)
-        return await apply_import(session, site_id, site.created_by, register)
+async def run_import(
+    session: AsyncSession, site_id: UUID, register: Register, is_dry_run: bool
+) -> ImportSummary:
+    site = await session.get(Site, site_id)
+    if site is None or site.deleted_at is not None:
+        raise typer.BadParameter(f"site {site_id} was not found", param_hint="--site")
+    if is_dry_run:
+        return await preview_import(session, site_id, register)
+    return await apply_import(session, site_id, site.created_by, register)
 
 
 @app.command()
@@ -67,7 +69,9 @@ def import_register(
     dry_run: Annotated[bool, typer.Option("--dry-run", help="Only print the counts.")] = False,
 ) -> None:
     """Import an asset register into a site, in the name of the site's creator."""
-    summary = asyncio.run(run_import(load_register(file), site, dry_run))
+    require_current_schema(load_settings(DatabaseSettings))
+    register = load_register(file)
+    summary = run_with_session(lambda session: run_import(session, site, register, dry_run))
     exit_on_problems(summary.problems)
     for counts in summary.counts:
         typer.echo(

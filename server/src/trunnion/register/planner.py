@@ -107,7 +107,7 @@ class ImportPlanner:
         old_values = get_asset_values(asset) if asset else {}
         default_type = AssetType.ROTATING if Column.RPM in values else AssetType.STATIC
         defaults = {Column.ASSET_TYPE: default_type, Column.CRITICALITY: DEFAULT_CRITICALITY}
-        merged = {Column.AREA: ()} | defaults | old_values | values
+        merged: Values = {Column.AREA: ()} | defaults | old_values | values
         if merged[Column.ASSET_TYPE] == AssetType.ROTATING and Column.RPM not in merged:
             raise RegisterError(ProblemCode.RPM_REQUIRED, Column.RPM)
         self.plan_area(merged[Column.AREA])

@@ -83,7 +83,7 @@ def find_table(rows: Iterable[Sequence[object]]) -> Table | None:
 
 
 def read_csv_table(content: bytes) -> Table | None:
-    encoding = chardet.detect(content, max_bytes=len(content))["encoding"]
+    encoding = chardet.detect(content, max_bytes=MAX_FILE_MEGABYTES * MEGABYTE)["encoding"]
     if encoding is None:
         raise RegisterError(ProblemCode.UNREADABLE_FILE)
     text = content.decode(encoding)

@@ -126,9 +126,11 @@ class ReportWording:
     def describe_action_state(self, action: Action) -> str:
         status = self.translate(f"actions.status.{action.status}")
         if action.status == ActionStatus.CLOSED:
-            return join_parts(status, action.closed_at and self.format_day(action.closed_at))
-        due_date = action.due_date and self.translator.format_date(action.due_date)
-        return join_parts(status, due_date and self.get_text("due", date=due_date))
+            return join_parts(status, self.format_day(action.closed_at or action.updated_at))
+        if action.due_date is None:
+            return status
+        due_date = self.translator.format_date(action.due_date)
+        return join_parts(status, self.get_text("due", date=due_date))
 
     def create_status_badge(self, status: str) -> Drawing:
         return create_badge(self.translate(f"common.status.{status}"), status)
