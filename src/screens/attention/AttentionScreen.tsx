@@ -1,6 +1,5 @@
 import {FlashList} from '@shopify/flash-list';
 import countBy from 'lodash/countBy';
-import SearchX from 'lucide-react-native/icons/search-x';
 import {useState, type ReactElement} from 'react';
 import {useTranslation} from 'react-i18next';
 import {StyleSheet} from 'react-native';
@@ -22,6 +21,7 @@ import {useLiveQuery} from '../../hooks/useLiveQuery';
 import type {RootScreenProps} from '../../navigation/types';
 import {SPACING} from '../../theme';
 import {AsyncContent} from '../shared/AsyncContent';
+import {NoMatchPlaceholder} from '../shared/NoMatchPlaceholder';
 import {SiteScreen} from '../shared/SiteScreen';
 import {useSyncRefresh} from '../shared/useSyncRefresh';
 import {AttentionCard} from './components/AttentionCard';
@@ -102,14 +102,7 @@ function AttentionList({siteId, appBar, tree}: Props & {tree: SiteTree}) {
         contentContainerStyle={contentStyle}
         refreshing={refresh.isRefreshing}
         onRefresh={refresh.onRefresh}
-        ListEmptyComponent={
-          <EmptyPlaceholder
-            icon={SearchX}
-            tone="neutral"
-            title={t('common.noMatch')}
-            message={t('common.noMatchHint')}
-          />
-        }
+        ListEmptyComponent={NoMatchPlaceholder}
         ListFooterComponent={
           visibleItems.length > 1 ? (
             <AppText variant="secondary" align="center" style={styles.footer}>
