@@ -1,6 +1,11 @@
 /** Synthetic readings of a machine at 1480 RPM, for the tests of the diagnostic rules. */
 import seedrandom from 'seedrandom';
-import {addNoise, DEFAULT_BEARING, quantize, sumTones} from '../dev/sensor/signals';
+import {
+  addNoise,
+  DEFAULT_BEARING,
+  quantize,
+  sumTones,
+} from '../dev/sensor/signals';
 import {diagnoseReading} from '../src/diagnostics/diagnoseReading';
 import {getSampleRate} from '../src/domain/capture';
 import {analyzeCapture} from '../src/signal/analysis';
@@ -38,21 +43,41 @@ function addImpacts(signal, impacts, sampleRate) {
     for (let index = start; index < end; index++) {
       // Rings at a quarter of the sample rate, which is 64 % of Fmax.
       const age = index - timeS * sampleRate;
-      signal[index] += peakG * Math.exp(-age / 4) * Math.sin((Math.PI / 2) * age);
+      signal[index] +=
+        peakG * Math.exp(-age / 4) * Math.sin((Math.PI / 2) * age);
     }
   }
 }
 
-export function createCapture({tones = [], impacts = [], noiseG = 0.03, fmax = 2000, lines = 1600, axis = 'H'} = {}) {
+export function createCapture({
+  tones = [],
+  impacts = [],
+  noiseG = 0.03,
+  fmax = 2000,
+  lines = 1600,
+  axis = 'H',
+} = {}) {
   const settings = {fmax, lines};
   const signal = sumTones(tones, settings);
   addImpacts(signal, impacts, getSampleRate(settings));
   addNoise(signal, noiseG, settings, seedrandom('noise'));
-  return {...quantize(signal, settings), ...settings, axis, sensorId: 'TR-2041'};
+  return {
+    ...quantize(signal, settings),
+    ...settings,
+    axis,
+    sensorId: 'TR-2041',
+  };
 }
 
 /** Returns the assessed reading, which can be passed on as `baseline` or among `readings`. */
-export function assessSignal({rpm = RPM, bearing = DEFAULT_BEARING, warnLimit = null, baseline = null, readings = [], ...signal} = {}) {
+export function assessSignal({
+  rpm = RPM,
+  bearing = DEFAULT_BEARING,
+  warnLimit = null,
+  baseline = null,
+  readings = [],
+  ...signal
+} = {}) {
   const waveform = createCapture(signal);
   const analysis = analyzeCapture(waveform, {nominalRpm: rpm, typedRpm: null});
   const {diagnoses, skippedChecks} = diagnoseReading({
@@ -64,13 +89,18 @@ export function assessSignal({rpm = RPM, bearing = DEFAULT_BEARING, warnLimit = 
     warnLimit,
     history: {baseline, readings},
   });
-  const findings = diagnoses.map(diagnosis => ({...diagnosis, dismissedAt: null}));
+  const findings = diagnoses.map(diagnosis => ({
+    ...diagnosis,
+    dismissedAt: null,
+  }));
   return {...waveform, ...analysis, findings, skippedChecks};
 }
 
 /** Returns "finding", "pattern" or "none". */
 export function getVerdict(fault, options) {
-  const finding = assessSignal(options).findings.find(item => item.fault === fault);
+  const finding = assessSignal(options).findings.find(
+    item => item.fault === fault,
+  );
   if (!finding) {
     return 'none';
   }
@@ -79,5 +109,7 @@ export function getVerdict(fault, options) {
 
 /** Returns the bearing finding with a confidence of 0.5 or more, if there is one. */
 export function findBearingFinding(options) {
-  return assessSignal(options).findings.find(({fault, confidence}) => fault === 'bearing' && confidence >= 0.5);
+  return assessSignal(options).findings.find(
+    ({fault, confidence}) => fault === 'bearing' && confidence >= 0.5,
+  );
 }

@@ -23,7 +23,9 @@ describe('stage 3 from tones', () => {
     ['2×BSF', 2 * bsf, 'ball'],
     ['2×BPFO', 2 * bpfo, 'outer'],
   ])('is found from one noiseless tone at %s', (_, order, component) => {
-    expect(findBearingFinding({tones: [createTone(order, 3)], noiseG: 0})).toMatchObject({stage: 3, component, code: 'bearing_stage3_tone'});
+    expect(
+      findBearingFinding({tones: [createTone(order, 3)], noiseG: 0}),
+    ).toMatchObject({stage: 3, component, code: 'bearing_stage3_tone'});
   });
 
   it.each([
@@ -42,7 +44,10 @@ describe('stage 3 from tones', () => {
     [0.18, 'pattern'],
     [0.14, 'none'],
   ])('with a tone at %d of overall gives %s', (share, expected) => {
-    const tones = [createTone(1, 5 * Math.sqrt(1 - share ** 2)), createTone(bpfo, 5 * share)];
+    const tones = [
+      createTone(1, 5 * Math.sqrt(1 - share ** 2)),
+      createTone(bpfo, 5 * share),
+    ];
 
     expect(getVerdict('bearing', {tones})).toBe(expected);
   });
@@ -50,11 +55,14 @@ describe('stage 3 from tones', () => {
   it.each([
     [0.23, 'finding'],
     [0.17, 'none'],
-  ])('with a tone of %d mm/s on a quiet machine gives %s', (velocity, expected) => {
-    const tones = [createTone(bpfo, velocity)];
+  ])(
+    'with a tone of %d mm/s on a quiet machine gives %s',
+    (velocity, expected) => {
+      const tones = [createTone(bpfo, velocity)];
 
-    expect(getVerdict('bearing', {tones, noiseG: 0.012})).toBe(expected);
-  });
+      expect(getVerdict('bearing', {tones, noiseG: 0.012})).toBe(expected);
+    },
+  );
 
   it.each([
     ['4× shaft speed', 4],
@@ -69,26 +77,37 @@ describe('stage 3 from tones', () => {
   it.each([
     [3, 'finding'],
     [1, 'none'],
-  ])('with %d mm/s within 2 percent of 3× shaft speed gives %s', (velocity, expected) => {
-    const bearing = {...DEFAULT_BEARING, bpfo: 3.055};
-    const tones = [SHAFT_TONE, createTone(3.055, velocity)];
+  ])(
+    'with %d mm/s within 2 percent of 3× shaft speed gives %s',
+    (velocity, expected) => {
+      const bearing = {...DEFAULT_BEARING, bpfo: 3.055};
+      const tones = [SHAFT_TONE, createTone(3.055, velocity)];
 
-    expect(getVerdict('bearing', {tones, bearing})).toBe(expected);
-  });
+      expect(getVerdict('bearing', {tones, bearing})).toBe(expected);
+    },
+  );
 
   it('is more confident with a harmonic than with one tone', () => {
     const series = {tones: [...DAMAGED.tones, createTone(2 * bpfo, 1)]};
 
-    expect(findBearingFinding(series).confidence).toBeGreaterThan(findBearingFinding(DAMAGED).confidence);
+    expect(findBearingFinding(series).confidence).toBeGreaterThan(
+      findBearingFinding(DAMAGED).confidence,
+    );
   });
 
   it('follows a measured speed that is 3 % below the nominal one', () => {
-    expect(findBearingFinding({...DAMAGED, rpm: 1525})).toMatchObject({component: 'outer'});
+    expect(findBearingFinding({...DAMAGED, rpm: 1525})).toMatchObject({
+      component: 'outer',
+    });
   });
 
   it('gives the matched peak as evidence', () => {
     expect(findBearingFinding(DAMAGED).peaks).toEqual([
-      {spectrum: 'velocity', frequencyHz: expect.closeTo(88.4, 1), amplitude: expect.closeTo(3, 1)},
+      {
+        spectrum: 'velocity',
+        frequencyHz: expect.closeTo(88.4, 1),
+        amplitude: expect.closeTo(3, 1),
+      },
     ]);
   });
 });
@@ -101,7 +120,11 @@ describe('stage 3 from impacts', () => {
   ])('is found in the envelope at %s', (_, order, component) => {
     const impacts = createPeriodicImpacts(order, 0.3);
 
-    expect(findBearingFinding({...HEALTHY, impacts})).toMatchObject({stage: 3, component, code: 'bearing_stage3_envelope'});
+    expect(findBearingFinding({...HEALTHY, impacts})).toMatchObject({
+      stage: 3,
+      component,
+      code: 'bearing_stage3_envelope',
+    });
   });
 
   it.each([
@@ -125,7 +148,10 @@ describe('stage 3 from impacts', () => {
       peakG: peakG * Math.max(0, Math.cos(2 * Math.PI * SPEED_HZ * timeS)),
     }));
 
-    expect(findBearingFinding({...HEALTHY, impacts})).toMatchObject({stage: 3, component: 'inner'});
+    expect(findBearingFinding({...HEALTHY, impacts})).toMatchObject({
+      stage: 3,
+      component: 'inner',
+    });
   });
 });
 
@@ -133,11 +159,16 @@ describe('stage 2', () => {
   it('is found from strong random impacts without history', () => {
     const impacts = createRandomImpacts(0.5);
 
-    expect(findBearingFinding({...HEALTHY, impacts})).toMatchObject({stage: 2, code: 'bearing_stage2_impacts'});
+    expect(findBearingFinding({...HEALTHY, impacts})).toMatchObject({
+      stage: 2,
+      code: 'bearing_stage2_impacts',
+    });
   });
 
   it('is not found from weak random impacts', () => {
-    expect(getVerdict('bearing', {...HEALTHY, impacts: createRandomImpacts(0.15)})).toBe('none');
+    expect(
+      getVerdict('bearing', {...HEALTHY, impacts: createRandomImpacts(0.15)}),
+    ).toBe('none');
   });
 
   it('is not found from a single knock', () => {
@@ -153,14 +184,22 @@ describe('stage 2', () => {
   ])('with %d times the earlier envelope gives %s', (ratio, expected) => {
     const readings = [assessSignal(HEALTHY)];
 
-    expect(getVerdict('bearing', {...HEALTHY, noiseG: 0.03 * ratio, readings})).toBe(expected);
+    expect(
+      getVerdict('bearing', {...HEALTHY, noiseG: 0.03 * ratio, readings}),
+    ).toBe(expected);
   });
 
   it('compares with the baseline before the earlier readings', () => {
     const noisy = {...HEALTHY, noiseG: 0.09};
-    const history = {baseline: assessSignal(HEALTHY), readings: [assessSignal(noisy)]};
+    const history = {
+      baseline: assessSignal(HEALTHY),
+      readings: [assessSignal(noisy)],
+    };
 
-    expect(findBearingFinding({...noisy, ...history})).toMatchObject({stage: 2, parameters: {envelopeRatio: 3}});
+    expect(findBearingFinding({...noisy, ...history})).toMatchObject({
+      stage: 2,
+      parameters: {envelopeRatio: 3},
+    });
   });
 
   it.each([
@@ -170,7 +209,9 @@ describe('stage 2', () => {
   ])('does not compare with a reading of %s', (_, changes) => {
     const readings = [assessSignal({...HEALTHY, ...changes})];
 
-    expect(getVerdict('bearing', {...HEALTHY, noiseG: 0.09, readings})).toBe('none');
+    expect(getVerdict('bearing', {...HEALTHY, noiseG: 0.09, readings})).toBe(
+      'none',
+    );
   });
 });
 
@@ -182,11 +223,20 @@ describe('stage 4', () => {
     [2.2, 1.6, 4],
     [1.8, 1.6, 3],
     [2.2, 1.4, 3],
-  ])('with the floor at %d times and 1× at %d times normal gives stage %d', (floorRatio, firstOrderRatio, stage) => {
-    const tones = [createTone(1, 2 * firstOrderRatio), DEFECT_TONE];
+  ])(
+    'with the floor at %d times and 1× at %d times normal gives stage %d',
+    (floorRatio, firstOrderRatio, stage) => {
+      const tones = [createTone(1, 2 * firstOrderRatio), DEFECT_TONE];
 
-    expect(findBearingFinding({tones, noiseG: 0.03 * floorRatio, readings: [healthyReading]}).stage).toBe(stage);
-  });
+      expect(
+        findBearingFinding({
+          tones,
+          noiseG: 0.03 * floorRatio,
+          readings: [healthyReading],
+        }).stage,
+      ).toBe(stage);
+    },
+  );
 
   it('is not reached without history', () => {
     const tones = [createTone(1, 6), DEFECT_TONE];
@@ -197,28 +247,58 @@ describe('stage 4', () => {
   it('does not read fewer lines as a raised floor', () => {
     const tones = [createTone(1, 4), DEFECT_TONE];
 
-    expect(findBearingFinding({tones, noiseG: 0.05, lines: 800, readings: [healthyReading]}).stage).toBe(3);
+    expect(
+      findBearingFinding({
+        tones,
+        noiseG: 0.05,
+        lines: 800,
+        readings: [healthyReading],
+      }).stage,
+    ).toBe(3);
   });
 
   it('is urgent when the defect peaks vanish while the floor rises', () => {
     const readings = [damagedReading, healthyReading];
 
-    expect(findBearingFinding({...HEALTHY, noiseG: 0.09, readings})).toMatchObject({stage: 4, component: 'outer', code: 'bearing_stage4_peaks_lost'});
+    expect(
+      findBearingFinding({...HEALTHY, noiseG: 0.09, readings}),
+    ).toMatchObject({
+      stage: 4,
+      component: 'outer',
+      code: 'bearing_stage4_peaks_lost',
+    });
   });
 
   it('looks past a clipped reading for the earlier defect', () => {
-    const readings = [assessSignal({noiseG: 20}), damagedReading, healthyReading];
+    const readings = [
+      assessSignal({noiseG: 20}),
+      damagedReading,
+      healthyReading,
+    ];
 
-    expect(findBearingFinding({...HEALTHY, noiseG: 0.09, readings}).stage).toBe(4);
+    expect(findBearingFinding({...HEALTHY, noiseG: 0.09, readings}).stage).toBe(
+      4,
+    );
   });
 
   it('stays at stage 3 when the peaks vanish and the floor has not risen', () => {
     const readings = [damagedReading, healthyReading];
 
-    expect(findBearingFinding({...HEALTHY, impacts: createRandomImpacts(0.5), readings})).toMatchObject({stage: 3, code: 'bearing_stage3_earlier'});
+    expect(
+      findBearingFinding({
+        ...HEALTHY,
+        impacts: createRandomImpacts(0.5),
+        readings,
+      }),
+    ).toMatchObject({stage: 3, code: 'bearing_stage3_earlier'});
   });
 
   it('ends when the bearing is quiet again', () => {
-    expect(getVerdict('bearing', {...HEALTHY, readings: [damagedReading, healthyReading]})).toBe('none');
+    expect(
+      getVerdict('bearing', {
+        ...HEALTHY,
+        readings: [damagedReading, healthyReading],
+      }),
+    ).toBe('none');
   });
 });

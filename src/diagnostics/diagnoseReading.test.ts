@@ -1,21 +1,35 @@
 import {assessSignal, createTone} from '../../test/diagnostics';
 import {FMAX_OPTIONS, LINE_OPTIONS} from '../domain/capture';
 
-const ALL_SETTINGS = FMAX_OPTIONS.flatMap(fmax => LINE_OPTIONS.map(lines => ({fmax, lines})));
+const ALL_SETTINGS = FMAX_OPTIONS.flatMap(fmax =>
+  LINE_OPTIONS.map(lines => ({fmax, lines})),
+);
 
 function getSkipCause(fault, options) {
-  return assessSignal(options).skippedChecks.find(check => check.fault === fault)?.cause;
+  return assessSignal(options).skippedChecks.find(
+    check => check.fault === fault,
+  )?.cause;
 }
 
-it.each(ALL_SETTINGS)('finds nothing in noise at $fmax Hz and $lines lines', settings => {
-  expect(assessSignal({...settings, noiseG: 0.2}).findings).toEqual([]);
-});
+it.each(ALL_SETTINGS)(
+  'finds nothing in noise at $fmax Hz and $lines lines',
+  settings => {
+    expect(assessSignal({...settings, noiseG: 0.2}).findings).toEqual([]);
+  },
+);
 
-it.each(ALL_SETTINGS)('finds no bearing fault in a noiseless 1× tone at $fmax Hz and $lines lines', settings => {
-  const {findings} = assessSignal({...settings, tones: [createTone(1, 7.5)], noiseG: 0});
+it.each(ALL_SETTINGS)(
+  'finds no bearing fault in a noiseless 1× tone at $fmax Hz and $lines lines',
+  settings => {
+    const {findings} = assessSignal({
+      ...settings,
+      tones: [createTone(1, 7.5)],
+      noiseG: 0,
+    });
 
-  expect(findings.filter(({fault}) => fault === 'bearing')).toEqual([]);
-});
+    expect(findings.filter(({fault}) => fault === 'bearing')).toEqual([]);
+  },
+);
 
 it('skips no check on a clean axial reading with bearing data', () => {
   expect(assessSignal({axis: 'A'}).skippedChecks).toEqual([]);
@@ -37,9 +51,12 @@ it.each([
   ['bearing', {noiseG: 20}, 'clipped'],
   ['bearing', {noiseG: 0.002}, 'no_signal'],
   ['bearing', {noiseG: 0}, 'no_signal'],
-])('gives the %s check with %j the skip cause %s', (fault, options, expected) => {
-  expect(getSkipCause(fault, options)).toBe(expected);
-});
+])(
+  'gives the %s check with %j the skip cause %s',
+  (fault, options, expected) => {
+    expect(getSkipCause(fault, options)).toBe(expected);
+  },
+);
 
 it('reports no finding on a clipped capture', () => {
   expect(assessSignal({tones: [createTone(1, 900)]}).findings).toEqual([]);

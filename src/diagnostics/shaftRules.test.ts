@@ -31,11 +31,14 @@ describe('imbalance', () => {
     [2.9, 4.5, 'finding'],
     [2.1, 2, 'finding'],
     [1.9, 2, 'pattern'],
-  ])('at %d mm/s with warnLimit %s gives a %s', (velocity, warnLimit, expected) => {
-    const tones = [createTone(1, velocity)];
+  ])(
+    'at %d mm/s with warnLimit %s gives a %s',
+    (velocity, warnLimit, expected) => {
+      const tones = [createTone(1, velocity)];
 
-    expect(getVerdict('imbalance', {tones, warnLimit})).toBe(expected);
-  });
+      expect(getVerdict('imbalance', {tones, warnLimit})).toBe(expected);
+    },
+  );
 });
 
 describe('misalignment', () => {
@@ -49,7 +52,9 @@ describe('misalignment', () => {
   });
 
   it('is not found on a radial reading', () => {
-    expect(getVerdict('misalignment', {tones: createOrders([4, 4])})).toBe('none');
+    expect(getVerdict('misalignment', {tones: createOrders([4, 4])})).toBe(
+      'none',
+    );
   });
 
   it('is not found without a 1× peak', () => {
@@ -61,24 +66,37 @@ describe('misalignment', () => {
   it.each([
     [0.55, 'finding'],
     [0.45, 'none'],
-  ])('with a 2× of %d mm/s in an overall of 5 mm/s gives %s', (velocity, expected) => {
-    const tones = [...createOrders([0.5, velocity]), createTone(12.3, 4.95)];
+  ])(
+    'with a 2× of %d mm/s in an overall of 5 mm/s gives %s',
+    (velocity, expected) => {
+      const tones = [...createOrders([0.5, velocity]), createTone(12.3, 4.95)];
 
-    expect(getVerdict('misalignment', {tones, axis: 'A'})).toBe(expected);
-  });
+      expect(getVerdict('misalignment', {tones, axis: 'A'})).toBe(expected);
+    },
+  );
 });
 
 describe('looseness', () => {
   it.each([
     ['four harmonics', [4, 1, 1, 1, 1], 'finding'],
     ['three harmonics', [4, 1, 1, 1], 'none'],
-    ['a fourth harmonic at 11 % of the largest order', [4, 1, 1, 1, 0.44], 'finding'],
-    ['a fourth harmonic at 9 % of the largest order', [4, 1, 1, 1, 0.36], 'none'],
+    [
+      'a fourth harmonic at 11 % of the largest order',
+      [4, 1, 1, 1, 0.44],
+      'finding',
+    ],
+    [
+      'a fourth harmonic at 9 % of the largest order',
+      [4, 1, 1, 1, 0.36],
+      'none',
+    ],
     ['a fourth harmonic at 10×', [4, 1, 1, 1, 0, 0, 0, 0, 0, 1], 'finding'],
     ['a fourth harmonic at 11×', [4, 1, 1, 1, 0, 0, 0, 0, 0, 0, 1], 'none'],
     ['four harmonics at a low overall', [1, 0.5, 0.5, 0.5, 0.5], 'pattern'],
   ])('with %s, %j mm/s, gives %s', (_, velocities, expected) => {
-    expect(getVerdict('looseness', {tones: createOrders(velocities)})).toBe(expected);
+    expect(getVerdict('looseness', {tones: createOrders(velocities)})).toBe(
+      expected,
+    );
   });
 
   it('does not count noise as harmonics', () => {

@@ -20,9 +20,13 @@ it.each([
   [0.79, 'Outer race · Medium confidence'],
   [0.8, 'Outer race · High confidence'],
 ])('words confidence %d as "%s"', (confidence, expected) => {
-  expect(getFindingText({...FINDING, confidence}, 'en').subtitle).toBe(expected);
+  expect(getFindingText({...FINDING, confidence}, 'en').subtitle).toBe(
+    expected,
+  );
 });
 
 it('falls back to the stored text for an unknown code', () => {
-  expect(getFindingText({...FINDING, code: 'bearing_cage'}, 'en')).toMatchObject({title: 'Bearing', evidence: 'Stored sentence.'});
+  expect(
+    getFindingText({...FINDING, code: 'bearing_cage'}, 'en'),
+  ).toMatchObject({title: 'Bearing', evidence: 'Stored sentence.'});
 });

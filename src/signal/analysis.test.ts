@@ -117,7 +117,10 @@ describe('quality flags', () => {
   it('ignore the few mg of drift of a sound sensor', () => {
     const settings = {fmax: 1000, lines: 1600};
 
-    expect(analyzeTone(0.625, 15, settings, {...SPEED, nominalRpm: null}).qualityFlags).toEqual([]);
+    expect(
+      analyzeTone(0.625, 15, settings, {...SPEED, nominalRpm: null})
+        .qualityFlags,
+    ).toEqual([]);
   });
 
   it('report a stopped machine', () => {

@@ -5,9 +5,14 @@ import {createPlant} from '../plant';
 import {openPoint, pressControl, renderApp} from '../renderApp';
 
 it('produces no findings for a peak at BPFO when diagnostics are off', async () => {
-  const {server} = createPlant({site: {diagnosticsEnabled: false}, asset: {bearing: DEFAULT_BEARING}});
+  const {server} = createPlant({
+    site: {diagnosticsEnabled: false},
+    asset: {bearing: DEFAULT_BEARING},
+  });
   const {controls} = await renderApp(server);
-  controls.setState({signal: {kind: 'tones', tones: [createTone(DEFAULT_BEARING.bpfo, 3)]}});
+  controls.setState({
+    signal: {kind: 'tones', tones: [createTone(DEFAULT_BEARING.bpfo, 3)]},
+  });
   await openPoint();
   await pressControl('Measure');
   await pressControl('Capture');
@@ -16,5 +21,7 @@ it('produces no findings for a peak at BPFO when diagnostics are off', async () 
 
   await screen.findByText(/Synced$/);
   await screen.findByText('Waveform');
-  expect(screen.queryByText(/Bearing, stage|No fault found|Not assessed/)).toBeNull();
+  expect(
+    screen.queryByText(/Bearing, stage|No fault found|Not assessed/),
+  ).toBeNull();
 });
