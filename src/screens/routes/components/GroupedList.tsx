@@ -101,5 +101,5 @@ export function GroupedList<Item>(props: Props<Item>): ReactElement {
 
 const styles = StyleSheet.create({
   listHeader: {paddingTop: SPACING.xs, paddingBottom: SPACING.md},
-  groupHeader: {paddingBottom: SPACING.md},
+  groupHeader: {paddingTop: SPACING.xs, paddingBottom: SPACING.md + SPACING.xs},
 });

@@ -37,7 +37,7 @@ function MeasuredRow({runPoint, showsAsset, onPress}: Props) {
         iconTone="neutral"
         subtitle={joinParts([
           showsAsset && asset.name,
-          t(reading ? 'routes.summary.excluded' : 'routes.summary.measured'),
+          reading && t('routes.summary.excluded'),
         ])}
       />
     );

@@ -43,7 +43,8 @@ function formatDuration(startedAt: string, finishedAt: string, t: TFunction) {
 
 interface TotalsProps {
   details: RunDetails;
-  newAlarmCount: number;
+  /** Null if the phone lacks readings of the run. */
+  newAlarmCount: number | null;
 }
 
 function RunTotals({details: {run, counts}, newAlarmCount}: TotalsProps) {
@@ -63,7 +64,7 @@ function RunTotals({details: {run, counts}, newAlarmCount}: TotalsProps) {
       <RunProgressBar counts={counts} />
       <DetailGrid
         details={[
-          {
+          newAlarmCount !== null && {
             label: t('routes.summary.outcome.newAlarm'),
             value: String(newAlarmCount),
             color: newAlarmCount > 0 ? 'alarm' : 'text',
@@ -118,7 +119,9 @@ export function RunSummary({details}: {details: RunDetails}): ReactElement {
           <>
             <RunTotals
               details={details}
-              newAlarmCount={pointsByOutcome.newAlarm?.length ?? 0}
+              newAlarmCount={
+                lacksReadings ? null : (pointsByOutcome.newAlarm?.length ?? 0)
+              }
             />
             {lacksReadings && (
               <Banner
