@@ -48,12 +48,17 @@ export function RouteHero({siteId}: Props): ReactElement | null {
   );
 }
 
-/** The routes that are due or overdue. Renders nothing if there are none. */
+/** The routes that are due or overdue, apart from the one in `RouteHero`. */
 export function DueRoutes({siteId}: Props): ReactElement | null {
   const {t} = useTranslation();
   const navigation = useNavigation();
-  const dueRoutes = useSiteRoutes(siteId).data?.routes.filter(isRouteDue) ?? [];
-  if (dueRoutes.length === 0) {
+  const {routes = [], activeRuns = []} = useSiteRoutes(siteId).data ?? {};
+  const heroRouteId = (activeRuns.at(0) ?? routes.at(0))?.route.id;
+  const dueRoutes = routes.filter(isRouteDue);
+  const listedRoutes = dueRoutes
+    .filter(({route}) => route.id !== heroRouteId)
+    .slice(0, MAX_DUE_ROW_COUNT);
+  if (listedRoutes.length === 0) {
     return null;
   }
   return (
@@ -66,7 +71,7 @@ export function DueRoutes({siteId}: Props): ReactElement | null {
         }}
       />
       <ListGroup>
-        {dueRoutes.slice(0, MAX_DUE_ROW_COUNT).map(entry => (
+        {listedRoutes.map(entry => (
           <RouteRow key={entry.route.id} entry={entry} />
         ))}
       </ListGroup>
