@@ -1,3 +1,4 @@
+import {randomUUID} from 'node:crypto';
 import {
   buildAsset,
   buildPoint,
@@ -5,12 +6,24 @@ import {
   buildRoute,
   buildRouteRun,
 } from '../../dev/builders';
+import {DEFAULT_BEARING} from '../../dev/sensor/signals';
 import {postRecord} from '../../dev/stack/accounts';
 import {test} from '../support/fixtures';
 import {saveScreenshots, scrollScreen} from './saveScreenshots';
 
 const LONG_NAME = 'Secondary cooling water circulation pump, north basin';
 const WEEK_AGO = new Date(Date.now() - 7 * 24 * 60 * 60 * 1000).toISOString();
+
+function patchRecord(api, entity, record, body) {
+  return api.sendMutation({
+    mutationId: randomUUID(),
+    entity,
+    recordId: record.id,
+    operation: 'update',
+    path: `/${entity}s/${record.id}`,
+    body,
+  });
+}
 
 /** Adds points on two assets, with a reading each, and returns them in walking order. */
 async function createPoints({api, site, asset, point}) {
@@ -86,6 +99,8 @@ test('route editor', async ({plant, openPhone}) => {
 
 test('route run', async ({plant, openPhone}) => {
   const points = await createPoints(plant);
+  await patchRecord(plant.api, 'site', plant.site, {diagnosticsEnabled: true});
+  await patchRecord(plant.api, 'node', plant.asset, {bearing: DEFAULT_BEARING});
   const route = await postRecord(plant.api, 'route', buildRoute(points));
   await postRecord(
     plant.api,
@@ -124,6 +139,9 @@ test('route run', async ({plant, openPhone}) => {
   await saveScreenshots(phone, 'run-manual-entry');
   await phone.pressControl('Close');
   await saveScreenshots(phone, 'run');
+  await phone.pressControl(/^Motor DE H,/);
+  await saveScreenshots(phone, 'run-measured-point');
+  await phone.pressControl('Close');
   await phone.setControls({isBluetoothOn: false});
   await scrollScreen(phone, -1000);
   await saveScreenshots(phone, 'run-bluetooth-off');

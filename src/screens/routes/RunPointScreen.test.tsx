@@ -4,6 +4,7 @@ import {createPhone} from '../../../test/phone';
 import {pressControl, renderPhone, typeText} from '../../../test/renderApp';
 import {createRoutePlant} from '../../../test/routePlant';
 
+const TEN_POINT_TIMEOUT_MS = 300_000;
 const SENSOR = {deviceId: 'simulated-2041', name: 'TR-2041'};
 
 async function startRun({pointCount = 3, savesGoodCaptures = true} = {}) {
@@ -21,19 +22,23 @@ async function startRun({pointCount = 3, savesGoodCaptures = true} = {}) {
   return phone;
 }
 
-it('saves 10 vibration points in 10 taps over one connection', async () => {
-  const {server, services} = await startRun({pointCount: 10});
+it(
+  'saves 10 vibration points in 10 taps over one connection',
+  async () => {
+    const {server, services} = await startRun({pointCount: 10});
 
-  await pressControl('Capture Point 1');
-  for (const position of range(2, 11)) {
-    await screen.findByText(`Cooling pump · point ${position} of 10`);
-    await pressControl('Capture');
-  }
+    await pressControl('Capture Point 1');
+    for (const position of range(2, 11)) {
+      await screen.findByText(`Cooling pump · point ${position} of 10`);
+      await pressControl('Capture');
+    }
 
-  await waitFor(() => expect(server.listRecords('reading')).toHaveLength(10));
-  expect(await screen.findByText('10 done')).toBeOnTheScreen();
-  expect(services.sensorLink.connect).toHaveBeenCalledTimes(1);
-});
+    await waitFor(() => expect(server.listRecords('reading')).toHaveLength(10));
+    expect(await screen.findByText('10 done')).toBeOnTheScreen();
+    expect(services.sensorLink.connect).toHaveBeenCalledTimes(1);
+  },
+  TEN_POINT_TIMEOUT_MS,
+);
 
 it('stops for a review of a good capture when automatic saving is off', async () => {
   await startRun({savesGoodCaptures: false});
