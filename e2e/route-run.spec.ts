@@ -42,7 +42,8 @@ test('opens the action form for the asset of a measured point', async ({
   await technician.pressControl(/^Motor DE H,/);
   await technician.pressControl('Raise action');
 
-  await expect(technician.getControl(/^Asset, Cooling pump/)).toBeVisible();
+  await technician.getText('New action').waitFor();
+  await expect(technician.getText('Cooling pump')).toBeVisible();
 });
 
 test('offers the route again after its run is discarded', async ({

@@ -1,4 +1,5 @@
-import {createSignedInApi} from '../dev/stack/accounts';
+import {buildSite} from '../dev/builders';
+import {createSignedInApi, postRecord} from '../dev/stack/accounts';
 import {createAccount, expect, test} from './support/fixtures';
 
 const POINTS = [
@@ -14,12 +15,6 @@ const POINTS = [
   {name: 'Motor grease', technique: 'Lubrication', expected: '12 g'},
   {name: 'Sump', technique: 'Oil analysis', expected: '140 ppm'},
 ];
-
-async function createSite(admin) {
-  await admin.pressControl('Create a site');
-  await admin.typeText('Site name', 'Riverside');
-  await admin.pressControl('Create site');
-}
 
 async function createAssetWithPoints(admin) {
   await admin.pressControl('Add your first asset');
@@ -97,12 +92,12 @@ test('delivers a run of all six techniques, walked offline with a restart, to a 
 }) => {
   test.slow();
   const adminEmail = await createAccount('admin');
+  const api = await createSignedInApi(process.env.E2E_API_URL, adminEmail);
+  const siteIds = [(await postRecord(api, 'site', buildSite())).id];
+
   const admin = await openPhone(adminEmail);
-  await createSite(admin);
   await createAssetWithPoints(admin);
   await createRoute(admin);
-  const api = await createSignedInApi(process.env.E2E_API_URL, adminEmail);
-  const {siteIds} = (await api.getAccount()).user;
 
   const technician = await openPhone(
     await createAccount('technician', siteIds),

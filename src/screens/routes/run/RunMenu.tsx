@@ -6,7 +6,6 @@ import {useState, type ReactElement} from 'react';
 import {useTranslation} from 'react-i18next';
 import {OverflowMenu, useConfirmation} from '../../../components/ui';
 import type {RunDetails} from '../../../database/routeRuns';
-import {findNextPoint} from '../../../domain/routeRuns';
 import {useSession} from '../../../hooks/useSession';
 import {discardRun, finishRun} from '../../../operations/routeRuns';
 import {useOperation} from '../../shared/useOperation';
@@ -19,8 +18,7 @@ export function RunMenu({details}: {details: RunDetails}): ReactElement {
   const requestConfirmation = useConfirmation();
   const operation = useOperation();
   const [isFinishing, setIsFinishing] = useState(false);
-  const {run, route, points, counts} = details;
-  const nextAsset = findNextPoint(points)?.asset;
+  const {run, route, counts} = details;
 
   async function confirmDiscard() {
     const isConfirmed = await requestConfirmation({
@@ -42,10 +40,8 @@ export function RunMenu({details}: {details: RunDetails}): ReactElement {
         items={[
           {
             label: t('routes.run.raiseAction'),
-            description: nextAsset?.name,
             icon: ClipboardPlus,
-            onPress: () =>
-              navigation.navigate('ActionForm', {assetId: nextAsset?.id}),
+            onPress: () => navigation.navigate('ActionForm', {}),
           },
           counts.pending > 0 && {
             label: t('routes.run.finishEarly'),
