@@ -30,6 +30,14 @@ export function snapCursor(
   return {frequencyHz: line * step, amplitude: values[line]};
 }
 
+/** Returns exactly `frequencyHz`, with the amplitude of the peak or line there. */
+export function getSpectrumValue(
+  model: SpectrumModel,
+  frequencyHz: number,
+): SpectrumValue {
+  return {frequencyHz, amplitude: snapCursor(model, frequencyHz, 0).amplitude};
+}
+
 export function findLargestPeak(peaks: SpectrumValue[]): SpectrumValue | null {
   return maxBy(peaks, 'amplitude') ?? null;
 }
@@ -73,8 +81,5 @@ export function listSecondaryCursors(
 ): SpectrumValue[] {
   return listSecondaryFrequencies(cursorHz, mode)
     .filter(frequencyHz => frequencyHz > 0 && frequencyHz <= model.fmax)
-    .map(frequencyHz => ({
-      frequencyHz,
-      amplitude: snapCursor(model, frequencyHz, 0).amplitude,
-    }));
+    .map(frequencyHz => getSpectrumValue(model, frequencyHz));
 }

@@ -16,7 +16,12 @@ import {
   type FaultFrequency,
   type FrequencyFamily,
 } from './faultFrequencies';
-import {findLargestPeak, snapCursor, type CursorMode} from './spectrumCursor';
+import {
+  findLargestPeak,
+  getSpectrumValue,
+  snapCursor,
+  type CursorMode,
+} from './spectrumCursor';
 import {
   createSpectrumModel,
   getRangeEndHz,
@@ -127,7 +132,9 @@ export function useSpectrumView(
       cursorMode: hasSidebands ? {kind: modeKind, centerHz} : {kind: modeKind},
     });
     moveCursor(
-      snapCursor(model, hasSidebands ? centerHz + spacingHz : centerHz, 0),
+      hasSidebands
+        ? getSpectrumValue(model, centerHz + spacingHz)
+        : snapCursor(model, centerHz, 0),
     );
   }
 
