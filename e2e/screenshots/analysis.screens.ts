@@ -27,6 +27,8 @@ test('Point detail of a developing bearing fault', async ({openPhone}) => {
   await saveScreenshots(phone, 'analysis-waveform');
   await scrollToText(phone, 'Trend');
   await saveScreenshots(phone, 'analysis-trend');
+  await scrollToText(phone, 'Waterfall');
+  await saveScreenshots(phone, 'analysis-waterfall');
   await scrollToText(phone, 'Measured values');
   await saveScreenshots(phone, 'analysis-history');
 
@@ -39,6 +41,11 @@ test('Point detail of a developing bearing fault', async ({openPhone}) => {
   await phone.pressControl('Orders', 'radio');
   await phone.pressControl('BPFI', 'checkbox');
   await saveScreenshots(phone, 'analysis-full-screen');
+  await phone.page.setViewportSize({width: 844, height: 390});
+  await phone.getControl('Zoom in').hover();
+  await phone.page.screenshot({
+    path: `${process.env.SCREENSHOT_DIRECTORY}/analysis-full-screen.landscape.png`,
+  });
   await phone.pressControl('Linear', 'radio');
   await phone.pressControl('Envelope', 'radio');
   await phone.pressControl('Sidebands', 'radio');

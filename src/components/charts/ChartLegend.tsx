@@ -2,14 +2,21 @@ import type {ReactElement} from 'react';
 import Svg, {Path} from 'react-native-svg';
 import {useTheme, type ColorName} from '../../theme';
 import {AppText, Row} from '../ui';
-import {createSymbolPath, type SymbolShape} from './paths';
+import {createSymbolPath} from './paths';
 
 const SWATCH_SIZE = 14;
-const LINE_PATHS = {trace: 'M0 7H14', marker: 'M7 0v3M7 5.5v3M7 11v3'};
+const SWATCH_CENTER = {x: 7, y: 7.5};
+const SWATCH_PATHS = {
+  trace: 'M0 7H14',
+  band: 'M1 6H13V8H1Z',
+  marker: 'M7 0v3M7 5.5v3M7 11v3',
+  diamond: createSymbolPath('diamond', SWATCH_CENTER, 3),
+  triangle: createSymbolPath('triangle', SWATCH_CENTER, 3),
+};
 
 export interface LegendEntry {
   label: string;
-  shape: SymbolShape | keyof typeof LINE_PATHS;
+  shape: keyof typeof SWATCH_PATHS;
   color: ColorName;
 }
 
@@ -30,11 +37,7 @@ export function ChartLegend({
         <Row key={label} gap="xs">
           <Svg width={SWATCH_SIZE} height={SWATCH_SIZE}>
             <Path
-              d={
-                shape === 'trace' || shape === 'marker'
-                  ? LINE_PATHS[shape]
-                  : createSymbolPath(shape, {x: 7, y: 7.5}, 3)
-              }
+              d={SWATCH_PATHS[shape]}
               fill={colors[color]}
               stroke={colors[color]}
               strokeWidth={1.6}

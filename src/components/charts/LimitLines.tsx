@@ -5,22 +5,23 @@ import type {Limits} from '../../domain/status';
 import {useFormat} from '../../i18n/format';
 import {useTheme} from '../../theme';
 import {ChartText, type Plot} from './ChartFrame';
-import {estimateTextWidth} from './labels';
+import {layOutLineLabels, LINE_LABEL_HEIGHT_PX} from './labels';
+import type {Vertex} from './paths';
 
-const LABEL_HEIGHT = 13;
-const LABEL_GAP = 6;
+const LABEL_INSET = 4;
 
 /** From the highest limit to the lowest. */
 export const LIMIT_NAMES = ['alarm', 'warn', 'lowWarn', 'lowAlarm'] as const;
 
-/** Each limit as a labelled line, with a tint over the zone beyond it. */
-export function LimitLines({
-  limits,
-  plot,
-}: {
+interface Props {
   limits: Limits;
   plot: Plot;
-}): ReactElement {
+  /** The trend's line, which the labels avoid. */
+  trace: Vertex[];
+}
+
+/** Each limit as a labelled line, with a tint over the zone beyond it. */
+export function LimitLines({limits, plot, trace}: Props): ReactElement {
   const {t} = useTranslation();
   const {colors} = useTheme();
   const {formatNumber} = useFormat();
@@ -31,7 +32,6 @@ export function LimitLines({
     lowWarn: limits.lowAlarm === null ? bottom : scaleY(limits.lowAlarm),
     lowAlarm: bottom,
   };
-  let previous = {y: -Infinity, labelRight: left};
   const lines = LIMIT_NAMES.flatMap(name => {
     const value = limits[name];
     if (value === null) {
@@ -39,18 +39,19 @@ export function LimitLines({
     }
     const y = scaleY(value);
     const label = `${t(`common.limit.${name}`)} ${formatNumber(Number(value.toPrecision(4)))}`;
-    // A label that is too close to the one above it goes beside it.
-    const labelX =
-      (y - previous.y < LABEL_HEIGHT ? previous.labelRight : left) + LABEL_GAP;
-    previous = {y, labelRight: labelX + estimateTextWidth(label)};
     return {
       name,
       y,
       label,
-      labelX,
       isAlarm: name === 'alarm' || name === 'lowAlarm',
     };
   });
+  // A label goes below its line where the line above would strike it through.
+  const labels = lines.map((line, index) =>
+    index > 0 && line.y - lines[index - 1].y < LINE_LABEL_HEIGHT_PX
+      ? {...line, y: Math.min(bottom, line.y + LINE_LABEL_HEIGHT_PX + 2)}
+      : line,
+  );
   return (
     <>
       {lines.map(({name, y, isAlarm}) => (
@@ -60,8 +61,8 @@ export function LimitLines({
             width={right - left}
             y={Math.min(y, zoneEdges[name])}
             height={Math.abs(y - zoneEdges[name])}
-            fill={isAlarm ? colors.alarm : colors.warningLine}
-            opacity={0.08}
+            fill={isAlarm ? colors.alarmFill : colors.warningFill}
+            opacity={isAlarm ? 0.85 : 0.5}
           />
           <Line
             x1={left}
@@ -73,15 +74,17 @@ export function LimitLines({
           />
         </G>
       ))}
-      {lines.map(({name, y, label, labelX, isAlarm}) => (
-        <ChartText
-          key={name}
-          x={labelX}
-          y={y - 4}
-          fill={isAlarm ? colors.alarm : colors.warning}>
-          {label}
-        </ChartText>
-      ))}
+      {layOutLineLabels(labels, [left + LABEL_INSET, right], trace).map(
+        ({name, y, label, left: labelX, isAlarm}) => (
+          <ChartText
+            key={name}
+            x={labelX}
+            y={y - 4}
+            fill={isAlarm ? colors.alarm : colors.warning}>
+            {label}
+          </ChartText>
+        ),
+      )}
     </>
   );
 }

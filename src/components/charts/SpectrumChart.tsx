@@ -79,6 +79,14 @@ export function SpectrumChart({
           <>
             <ChartMarkers markers={markers} plot={plot} />
             <G clipPath={plot.clipPath} fill="none" strokeLinejoin="round">
+              {baseline && (
+                <Path
+                  d={createSeriesPath(baseline, signalHz, scaleX, scaleY)}
+                  stroke={colors.outline}
+                  strokeWidth={4}
+                  opacity={0.45}
+                />
+              )}
               {hasNoiseBand && (
                 <Path
                   d={createSeriesPath(
@@ -96,14 +104,6 @@ export function SpectrumChart({
                 stroke={colors.brand}
                 strokeWidth={1.4}
               />
-              {baseline && (
-                <Path
-                  d={createSeriesPath(baseline, signalHz, scaleX, scaleY)}
-                  stroke={colors.textSecondary}
-                  strokeWidth={1.2}
-                  opacity={0.85}
-                />
-              )}
             </G>
             {highlights
               .filter(peak => isInInterval(peak.frequencyHz, intervalHz))

@@ -105,12 +105,13 @@ export function TrendChart(props: Props): ReactElement {
           x: plot.scaleX(timeMs),
           y: plot.scaleY(value),
         });
+        const trace = samples.map(getVertex);
         return (
           <>
-            {limits && <LimitLines limits={limits} plot={plot} />}
+            {limits && <LimitLines limits={limits} plot={plot} trace={trace} />}
             <ChartMarkers markers={markers} plot={plot} />
             <Path
-              d={createLinePath(samples.map(getVertex))}
+              d={createLinePath(trace)}
               fill="none"
               stroke={colors.brand}
               strokeWidth={2}

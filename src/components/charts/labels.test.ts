@@ -1,6 +1,6 @@
 import range from 'lodash/range';
 import sortBy from 'lodash/sortBy';
-import {layOutMarkerLabels, layOutTickLabels} from './labels';
+import {layOutLineLabels, layOutMarkerLabels, layOutTickLabels} from './labels';
 
 const CHART_WIDTH = 256;
 const SPACINGS_PX = [0, 1, 4, 9, 18, 30, 45];
@@ -79,4 +79,33 @@ it('keeps the last tick, which carries the unit', () => {
   const ticks = createLabels(['400 Hz', '300', '200', '100'], 20);
 
   expect(layOutTickLabels(ticks, CHART_WIDTH).at(-1).label).toBe('400 Hz');
+});
+
+it('puts the labels of two close lines side by side', () => {
+  const boxes = layOutLineLabels(
+    [
+      {label: 'Alarm 9', y: 50},
+      {label: 'Warning 8.8', y: 54},
+    ],
+    [0, CHART_WIDTH],
+    [],
+  );
+
+  expect(boxes[1].left).toBeGreaterThan(boxes[0].right);
+});
+
+it("moves a line's label past the position where the trace crosses it", () => {
+  const trace = [
+    {x: 0, y: 100},
+    {x: 40, y: 0},
+    {x: 250, y: 0},
+  ];
+
+  const [box] = layOutLineLabels(
+    [{label: 'Alarm 9', y: 50}],
+    [0, CHART_WIDTH],
+    trace,
+  );
+
+  expect(box.left).toBe(36);
 });

@@ -1,11 +1,17 @@
 /** Label layout. SVG text cannot be measured before it is drawn, so widths are estimated. */
 import clamp from 'lodash/clamp';
+import range from 'lodash/range';
 import sortBy from 'lodash/sortBy';
 import sumBy from 'lodash/sumBy';
+import type {Vertex} from './paths';
+import type {Interval} from './viewport';
 
 const TICK_GAP_PX = 8;
 const MARKER_GAP_PX = 3;
 const MAX_MARKER_OFFSET_PX = 8;
+const LINE_LABEL_STEP_PX = 12;
+
+export const LINE_LABEL_HEIGHT_PX = 14;
 
 export interface Label {
   label: string;
@@ -97,6 +103,54 @@ export function layOutMarkerLabels<T extends Label>(
     );
     if (box) {
       boxes.push({...marker, ...box});
+    }
+  }
+  return boxes;
+}
+
+/** True if `trace` passes through the label box that stands on the line at `y`. */
+function isCrossed(
+  {left, right}: LabelBox,
+  y: number,
+  trace: Vertex[],
+): boolean {
+  return trace.some((end, index) => {
+    const start = trace[Math.max(0, index - 1)];
+    if (end.x < left || start.x > right) {
+      return false;
+    }
+    const [firstY, secondY] = [left, right].map(
+      x =>
+        start.y +
+        (end.y - start.y) * clamp((x - start.x) / (end.x - start.x || 1), 0, 1),
+    );
+    return (
+      Math.min(firstY, secondY) <= y &&
+      Math.max(firstY, secondY) >= y - LINE_LABEL_HEIGHT_PX
+    );
+  });
+}
+
+/** Puts the label of each horizontal line as far left as it is clear of the others and, if possible, of `trace`. */
+export function layOutLineLabels<T extends {label: string; y: number}>(
+  lines: T[],
+  [minX, maxX]: Interval,
+  trace: Vertex[],
+): (T & LabelBox)[] {
+  const boxes: (T & LabelBox)[] = [];
+  for (const line of lines) {
+    const width = estimateTextWidth(line.label);
+    const neighbors = boxes.filter(
+      ({y}) => Math.abs(y - line.y) < LINE_LABEL_HEIGHT_PX,
+    );
+    const candidates = range(minX, maxX - width, LINE_LABEL_STEP_PX)
+      .map(left => ({left, right: left + width}))
+      .filter(candidate => isClear(candidate, neighbors, TICK_GAP_PX));
+    const box =
+      candidates.find(candidate => !isCrossed(candidate, line.y, trace)) ??
+      candidates.at(0);
+    if (box) {
+      boxes.push({...line, ...box});
     }
   }
   return boxes;

@@ -88,6 +88,6 @@ const useStyles = createThemedStyles(colors => ({
   },
   selected: {backgroundColor: colors.brandFill},
   cell: {flex: 1},
-  wideCell: {flex: 1.3},
+  wideCell: {flex: 1.5},
   amplitudeCell: {flex: 1.7},
 }));

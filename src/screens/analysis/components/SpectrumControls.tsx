@@ -32,8 +32,8 @@ function BaselineLegend({baseline: {data, error}}: {baseline: BaselineResult}) {
           ? [
               {shape: 'trace', color: 'brand', label: t('point.thisReading')},
               {
-                shape: 'trace',
-                color: 'textSecondary',
+                shape: 'band',
+                color: 'outline',
                 label: t('point.baselineOf', {
                   date: formatDate(data.reading.takenAt),
                 }),

@@ -26,7 +26,7 @@ const MAX_TRACE_COUNT = 8;
 /** `entries` is newest first. The newest spectrum sets the frequency range. */
 function Waterfall({entries}: {entries: ReadingSpectra[]}) {
   const {t} = useTranslation();
-  const {formatDate} = useFormat();
+  const {locale} = useFormat();
   const [kind, setKind] = useState<SpectrumKind>('velocity');
   const {formatAmplitude} = useSpectrumFormat(kind, 'hertz', null);
   const chartProps = useMemo(() => {
@@ -37,9 +37,14 @@ function Waterfall({entries}: {entries: ReadingSpectra[]}) {
       reading.metrics?.rpm ?? null,
     );
     const intervalHz: Interval = [noiseEdgeHz, contentEndHz];
+    // Without the year, which would take a quarter of the chart's width.
+    const dayFormat = new Intl.DateTimeFormat(locale, {
+      day: 'numeric',
+      month: 'short',
+    });
     const traces = entries
       .map(entry => ({
-        label: formatDate(entry.reading.takenAt),
+        label: dayFormat.format(new Date(entry.reading.takenAt)),
         series: getSeries(entry.spectra, kind),
       }))
       .reverse();
@@ -50,7 +55,7 @@ function Waterfall({entries}: {entries: ReadingSpectra[]}) {
         ...traces.map(({series}) => getSeriesMax(series, intervalHz)),
       ),
     };
-  }, [entries, kind, formatDate]);
+  }, [entries, kind, locale]);
   const {traces, maxAmplitude} = chartProps;
   return (
     <Surface

@@ -8,6 +8,7 @@ import {getAssetIcon, OverflowMenu} from '../../../components/ui';
 import type {PointContext} from '../../../database/tree';
 import type {Reading} from '../../../domain/records';
 import {usePermission} from '../../../hooks/useSession';
+import {useFormat} from '../../../i18n/format';
 import {useReadingActions} from '../useReadingActions';
 
 interface Props {
@@ -21,6 +22,7 @@ export function PointMenu({
 }: Props): ReactElement {
   const {t} = useTranslation();
   const navigation = useNavigation();
+  const {formatDateTime} = useFormat();
   const canSetLimits = usePermission('setLimits');
   const canEditTree = usePermission('editTree');
   const readingActions = useReadingActions(point, latestReading);
@@ -52,7 +54,14 @@ export function PointMenu({
             icon: FileSpreadsheet,
             onPress: () => navigation.navigate('Export', params),
           },
-          ...readingActions.items,
+          ...readingActions.items.map(item => ({
+            ...item,
+            description:
+              latestReading &&
+              t('point.latestReading', {
+                date: formatDateTime(latestReading.takenAt),
+              }),
+          })),
         ]}
       />
       {readingActions.sheet}
