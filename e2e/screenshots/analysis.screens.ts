@@ -32,6 +32,8 @@ test('Point detail of a developing bearing fault', async ({openPhone}) => {
   await scrollToText(phone, 'Measured values');
   await saveScreenshots(phone, 'analysis-history');
 
+  await phone.pressControl('Show on spectrum');
+  await saveScreenshots(phone, 'analysis-finding-evidence');
   await phone.pressControl('Cursor and axes');
   await phone.pressControl('Harmonics', 'radio');
   await saveScreenshots(phone, 'analysis-options');

@@ -1,6 +1,7 @@
 import {and, desc, eq, isNull} from 'drizzle-orm';
 import type {Reading} from '../domain/records';
 import type {Connection} from './database';
+import {listPointReadings} from './readings';
 import {actions, readings, routeRuns, routes} from './schema';
 
 export interface HistoryReading extends Reading {
@@ -20,13 +21,16 @@ export async function getPointHistory(
   pointId: string,
   assetId: string,
 ): Promise<PointHistory> {
-  const rows = await connection
-    .select({reading: readings, routeName: routes.name})
+  const pointReadings = await listPointReadings(connection, pointId);
+  const runs = await connection
+    .select({id: routeRuns.id, routeName: routes.name})
     .from(readings)
-    .leftJoin(routeRuns, eq(routeRuns.id, readings.routeRunId))
-    .leftJoin(routes, eq(routes.id, routeRuns.routeId))
-    .where(and(eq(readings.pointId, pointId), isNull(readings.deletedAt)))
-    .orderBy(desc(readings.takenAt), desc(readings.id));
+    .innerJoin(routeRuns, eq(routeRuns.id, readings.routeRunId))
+    .innerJoin(routes, eq(routes.id, routeRuns.routeId))
+    .where(eq(readings.pointId, pointId));
+  const routeNames = new Map<string | null, string>(
+    runs.map(run => [run.id, run.routeName]),
+  );
   const closedActions = await connection
     .select({closedAt: actions.closedAt})
     .from(actions)
@@ -39,7 +43,10 @@ export async function getPointHistory(
     )
     .orderBy(desc(actions.closedAt));
   return {
-    readings: rows.map(({reading, routeName}) => ({...reading, routeName})),
+    readings: pointReadings.map(reading => ({
+      ...reading,
+      routeName: routeNames.get(reading.routeRunId) ?? null,
+    })),
     repairTimes: closedActions.flatMap(({closedAt}) => closedAt ?? []),
   };
 }

@@ -31,10 +31,10 @@ export function SpectrumReadout({view}: {view: SpectrumView}): ReactElement {
   const describedHz = hasSidebands
     ? Math.abs(frequencyHz - cursorMode.centerHz)
     : frequencyHz;
-  const match =
-    (hasSidebands ||
-      model.peaks.some(peak => peak.frequencyHz === frequencyHz)) &&
-    findMatch(describedHz, view.faultFrequencies);
+  const isOnPeak = model.peaks.some(
+    peak => Math.abs(peak.frequencyHz - frequencyHz) <= model.series.step,
+  );
+  const match = isOnPeak && findMatch(describedHz, view.faultFrequencies);
   return (
     <CursorReadout
       title={joinParts([

@@ -31,7 +31,7 @@ function Waterfall({entries}: {entries: ReadingSpectra[]}) {
   const {formatAmplitude} = useSpectrumFormat(kind, 'hertz', null);
   const chartProps = useMemo(() => {
     const [{reading, spectra}] = entries;
-    const {noiseEdgeHz, contentEndHz} = createSpectrumModel(
+    const {noiseEdgeHz, contentEndHz, peaks} = createSpectrumModel(
       spectra,
       kind,
       reading.metrics?.rpm ?? null,
@@ -52,6 +52,7 @@ function Waterfall({entries}: {entries: ReadingSpectra[]}) {
       traces,
       intervalHz,
       maxAmplitude: Math.max(
+        ...peaks.map(peak => peak.amplitude),
         ...traces.map(({series}) => getSeriesMax(series, intervalHz)),
       ),
     };
