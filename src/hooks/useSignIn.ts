@@ -10,7 +10,7 @@ export function useServerUrl(): string | null {
   return useAppSelector(state => state.session.serverUrl) ?? defaultServerUrl;
 }
 
-type Authenticate = (api: Api) => Promise<Schemas['SignInResult']>;
+export type Authenticate = (api: Api) => Promise<Schemas['SignInResult']>;
 
 export function useSignIn(): (
   serverUrl: string,
@@ -19,11 +19,11 @@ export function useSignIn(): (
   const {createApi, tokenStore} = useServices();
   const dispatch = useAppDispatch();
   return async (serverUrl, authenticate) => {
-    const {user, accessToken, refreshToken} = await authenticate(
+    const {user, hasPassword, accessToken, refreshToken} = await authenticate(
       createApi({serverUrl, tokenStore}),
     );
     await tokenStore.setTokens({accessToken, refreshToken});
-    dispatch(startSession({serverUrl, user}));
+    dispatch(startSession({serverUrl, user, needsPassword: !hasPassword}));
   };
 }
 

@@ -8,6 +8,8 @@ export interface SessionState {
   selectedSiteId: string | null;
   /** True after the server ended the session, so that Sign in can say why it is shown. */
   hasExpired: boolean;
+  /** True from a sign-in without a password until the user sets one or declines. */
+  needsPassword: boolean;
 }
 
 const initialState: SessionState = {
@@ -15,6 +17,7 @@ const initialState: SessionState = {
   user: null,
   selectedSiteId: null,
   hasExpired: false,
+  needsPassword: false,
 };
 
 export const sessionSlice = createSlice({
@@ -26,9 +29,14 @@ export const sessionSlice = createSlice({
     },
     startSession(
       state,
-      {payload}: PayloadAction<{serverUrl: string; user: User}>,
+      {
+        payload,
+      }: PayloadAction<{serverUrl: string; user: User; needsPassword: boolean}>,
     ) {
       return {...state, ...payload, hasExpired: false};
+    },
+    dismissPasswordPrompt(state) {
+      state.needsPassword = false;
     },
     updateUser(state, {payload}: PayloadAction<User>) {
       if (state.user?.id === payload.id && !isEqual(state.user, payload)) {
@@ -51,6 +59,7 @@ export const sessionSlice = createSlice({
 export const {
   setServerUrl,
   startSession,
+  dismissPasswordPrompt,
   updateUser,
   selectSite,
   endSession,
