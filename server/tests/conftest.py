@@ -1,10 +1,13 @@
 import os
+import socket
+from email import message_from_bytes, policy
 from uuid import uuid4
 
 import psycopg
 import pytest
+from aiosmtpd.controller import Controller
 from fastapi.testclient import TestClient
-from sqlalchemy import create_engine, make_url
+from sqlalchemy import create_engine, delete, make_url
 from sqlalchemy.orm import Session
 
 from tests.factories import build_site, create_record, create_site_records
@@ -12,6 +15,8 @@ from trunnion import cli
 from trunnion.app import create_app
 from trunnion.auth.models import AuthSession
 from trunnion.auth.tokens import create_access_token
+from trunnion.magic_links.tasks import send_magic_link
+from trunnion.rate_limits.models import AttemptCounter
 from trunnion.schemas import get_current_time
 from trunnion.settings import Settings
 from trunnion.users.models import User
@@ -62,6 +67,51 @@ def session(engine):
 def anonymous(settings):
     with TestClient(create_app(settings)) as client:
         yield client
+
+
+@pytest.fixture(autouse=True)
+def reset_rate_limits(session):
+    session.execute(delete(AttemptCounter))
+    session.commit()
+
+
+class MailCollector:
+    def __init__(self):
+        self.messages = []
+
+    async def handle_DATA(self, server, session, envelope):  # noqa: N802 (aiosmtpd's name)
+        self.messages.append(message_from_bytes(envelope.content, policy=policy.default))
+        return "250 OK"
+
+
+@pytest.fixture
+def worker_environment(settings, monkeypatch):
+    """Set and return the environment variables of a worker. Its SMTP port is free."""
+    with socket.create_server(("127.0.0.1", 0)) as server:
+        _, smtp_port = server.getsockname()
+    variables = {
+        "SECRET_KEY": settings.secret_key.get_secret_value(),
+        "MEDIA_DIRECTORY": str(settings.media_directory),
+        "PUBLIC_URL": "https://cm.example.com",
+        "MAIL_FROM": "Trunnion <trunnion@example.com>",
+        "SMTP_HOST": "127.0.0.1",
+        "SMTP_PORT": str(smtp_port),
+        "SMTP_SECURITY": "none",
+    }
+    for name, value in variables.items():
+        monkeypatch.setenv(name, value)
+    return variables
+
+
+@pytest.fixture
+def mails(worker_environment, monkeypatch):
+    """Run mail tasks as they are enqueued, and return the list that an SMTP server fills."""
+    monkeypatch.setattr(send_magic_link, "delay", send_magic_link)
+    collector = MailCollector()
+    controller = Controller(collector, "127.0.0.1", int(worker_environment["SMTP_PORT"]))
+    controller.start()
+    yield collector.messages
+    controller.stop()
 
 
 @pytest.fixture

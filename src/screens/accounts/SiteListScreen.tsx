@@ -65,6 +65,11 @@ export function SiteListScreen({
                     )}
                   </Row>
                 }
+                trailingLabel={
+                  site.id === selectedSite.id
+                    ? t('accounts.sites.current')
+                    : undefined
+                }
                 hasChevron
                 onPress={() =>
                   navigation.navigate('SiteForm', {siteId: site.id})
