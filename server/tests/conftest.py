@@ -15,7 +15,7 @@ from trunnion import cli
 from trunnion.app import create_app
 from trunnion.auth.models import AuthSession
 from trunnion.auth.tokens import create_access_token
-from trunnion.magic_links.tasks import send_magic_link
+from trunnion.magic_links import tasks
 from trunnion.rate_limits.models import AttemptCounter
 from trunnion.schemas import get_current_time
 from trunnion.settings import Settings
@@ -106,7 +106,7 @@ def worker_environment(settings, monkeypatch):
 @pytest.fixture
 def mails(worker_environment, monkeypatch):
     """Run mail tasks as they are enqueued, and return the list that an SMTP server fills."""
-    monkeypatch.setattr(send_magic_link, "delay", send_magic_link)
+    monkeypatch.setattr(tasks.send_magic_link, "delay", tasks.send_magic_link)
     collector = MailCollector()
     controller = Controller(collector, "127.0.0.1", int(worker_environment["SMTP_PORT"]))
     controller.start()

@@ -15,7 +15,9 @@ def run_command(*arguments, **variables):
 
 
 def create_admin(email, *options, password=PASSWORD):
-    return run_command("create-admin", email, "--display-name=Ana", f"--password={password}", *options)
+    return run_command(
+        "create-admin", email, "--display-name=Ana", f"--password={password}", *options
+    )
 
 
 def assert_one_line_error(result, expected_text):

@@ -6,11 +6,11 @@ from kombu.exceptions import OperationalError
 from sqlalchemy import delete, select, update
 
 from tests.accounts import get_code, get_mail_content, request_link, verify_code
-from trunnion.cleanup import delete_expired_rows
+from trunnion import cleanup
+from trunnion.magic_links import tasks
 from trunnion.magic_links.delivery import RETRY_INTERVAL
 from trunnion.magic_links.models import MagicLink
 from trunnion.magic_links.rendering import STRINGS_BY_LANGUAGE
-from trunnion.magic_links.tasks import resend_dropped_mail, send_magic_link
 from trunnion.worker import INTERVAL_SECONDS_BY_TASK
 
 
@@ -115,10 +115,10 @@ def test_beat_sends_mail_that_the_broker_refused(anonymous, email, mails, monkey
         raise OperationalError("connection refused")
 
     with monkeypatch.context() as patch:
-        patch.setattr(send_magic_link, "delay", refuse_message)
+        patch.setattr(tasks.send_magic_link, "delay", refuse_message)
         request_link(anonymous, email)
 
-    resend_dropped_mail()
+    tasks.resend_dropped_mail()
 
     assert [mail["To"] for mail in mails] == [email]
 
@@ -131,7 +131,7 @@ def test_beat_resends_mail_after_a_failed_attempt(anonymous, session, email, mai
     assert mails == []
     advance_time(session, RETRY_INTERVAL)
 
-    resend_dropped_mail()
+    tasks.resend_dropped_mail()
 
     assert verify_code(anonymous, get_code(mails[0])).status_code == 200
 
@@ -139,7 +139,7 @@ def test_beat_resends_mail_after_a_failed_attempt(anonymous, session, email, mai
 def test_beat_does_not_resend_delivered_mail(session, code, mails):
     advance_time(session, RETRY_INTERVAL)
 
-    resend_dropped_mail()
+    tasks.resend_dropped_mail()
 
     assert len(mails) == 1
 
@@ -148,10 +148,13 @@ def test_beat_does_not_resend_delivered_mail(session, code, mails):
 def test_cleanup_deletes_only_expired_codes(session, code, minutes, expected_count):
     advance_time(session, timedelta(minutes=minutes))
 
-    delete_expired_rows()
+    cleanup.delete_expired_rows()
 
     assert len(session.scalars(select(MagicLink.id)).all()) == expected_count
 
 
 def test_beat_schedule_names_the_periodic_tasks():
-    assert {resend_dropped_mail.name, delete_expired_rows.name} <= INTERVAL_SECONDS_BY_TASK.keys()
+    assert {
+        tasks.resend_dropped_mail.name,
+        cleanup.delete_expired_rows.name,
+    } <= INTERVAL_SECONDS_BY_TASK.keys()

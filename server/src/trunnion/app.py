@@ -13,6 +13,7 @@ from trunnion.errors import ErrorBody, register_error_handlers
 from trunnion.logs import RequestLogMiddleware, configure_logging
 from trunnion.routers import ROUTERS
 from trunnion.settings import Settings
+from trunnion.worker import celery_app
 
 
 def create_app(settings: Settings | None = None) -> FastAPI:
@@ -47,4 +48,6 @@ def create_served_app() -> FastAPI:
     """The entry point of each uvicorn worker process."""
     settings = Settings()
     configure_logging(settings.log_level)
+    # Binding tasks on first use would race between the threads that enqueue them.
+    celery_app.finalize()
     return create_app(settings)

@@ -23,6 +23,7 @@ from trunnion.startup import (
     require_current_schema,
     require_writable_directory,
 )
+from trunnion.sync import service as sync_service
 from trunnion.users.schemas import AdminCreate
 from trunnion.users.service import insert_admin
 from trunnion.worker import run_worker
@@ -92,6 +93,13 @@ def worker(
     require_current_schema(settings)
     require_writable_directory(settings.media_directory)
     run_worker(concurrency, has_scheduler=beat)
+
+
+@app.command()
+def rotate_epoch() -> None:
+    """Run this after a restore: phones send their records again and reload."""
+    require_current_schema(load_settings(DatabaseSettings))
+    typer.echo(f"Sync epoch: {run_with_session(sync_service.rotate_epoch)}")
 
 
 @app.command()
