@@ -22,11 +22,7 @@ ROUTERS = [
     auth_router,
     evidence_router,
     health_router,
-<<<<<<< HEAD
     jobs_router,
-    magic_links_router,
-=======
->>>>>>> 9d2eb8a (Test access to every operation, bad input and the record rules)
     live_router,
     magic_links_router,
     media_router,
