@@ -1,10 +1,11 @@
 import type {TokenStore} from '../platform/TokenStore';
 import {createAccountApi, type AccountApi} from './accountApi';
 import {createHttpClient} from './httpClient';
+import {createJobApi, type JobApi} from './jobApi';
 import {createSyncApi, type SyncApi} from './syncApi';
 
 /** Every method rejects with an `ApiError` when its request fails. */
-export type Api = AccountApi & SyncApi;
+export type Api = AccountApi & JobApi & SyncApi;
 
 export interface ApiOptions {
   serverUrl: string;
@@ -17,5 +18,9 @@ export interface ApiOptions {
 
 export function createApi(options: ApiOptions): Api {
   const client = createHttpClient(options);
-  return {...createAccountApi(client), ...createSyncApi(client)};
+  return {
+    ...createAccountApi(client),
+    ...createJobApi(client),
+    ...createSyncApi(client),
+  };
 }

@@ -1,3 +1,6 @@
+import {ExportScreen} from '../../screens/transfer/ExportScreen';
+import {ImportRegisterScreen} from '../../screens/transfer/ImportRegisterScreen';
+import {ReportScreen} from '../../screens/transfer/ReportScreen';
 import type {ScreenGroup} from '../types';
 
 export type TransferParams = {
@@ -7,4 +10,8 @@ export type TransferParams = {
   Report: undefined;
 };
 
-export const TRANSFER_SCREENS: ScreenGroup<TransferParams> = {};
+export const TRANSFER_SCREENS: ScreenGroup<TransferParams> = {
+  ImportRegister: ImportRegisterScreen,
+  Export: ExportScreen,
+  Report: ReportScreen,
+};
