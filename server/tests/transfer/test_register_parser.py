@@ -33,6 +33,7 @@ VARIANTS = {
     "UTF-8 with a BOM": SAMPLE_TEXT.encode("utf-8-sig"),
     "UTF-16": SAMPLE_TEXT.encode("utf-16"),
     "Windows-1252": SAMPLE_TEXT.encode("cp1252"),
+    "NUL padding": SAMPLE_TEXT.replace("DE H", "DE H\0").encode(),
     "upper-case header": encode_csv([[cell.upper() for cell in HEADER], *ROWS]),
     "reversed columns": encode_csv([row[::-1] for row in [HEADER, *ROWS]]),
     "stray spaces": encode_csv([[f" {cell}\xa0" for cell in row] for row in [HEADER, *ROWS]]),

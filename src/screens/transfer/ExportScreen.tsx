@@ -16,7 +16,7 @@ import {
 import type {Schemas} from '../../domain/records';
 import {useLiveQuery} from '../../hooks/useLiveQuery';
 import {useSession} from '../../hooks/useSession';
-import type {ScreenProps} from '../../navigation/types';
+import type {RootScreenProps} from '../../navigation/types';
 import {RecordScreen} from '../shared/RecordScreen';
 import {SiteScreen} from '../shared/SiteScreen';
 import {FileJobScreen} from './components/FileJobScreen';
@@ -101,7 +101,7 @@ function ExportScopeLoader({ids}: {ids: ScopeIds}) {
   );
 }
 
-export function ExportScreen({route}: ScreenProps<'Export'>): ReactElement {
+export function ExportScreen({route}: RootScreenProps<'Export'>): ReactElement {
   const {t} = useTranslation();
   const navigation = useNavigation();
   return (

@@ -11,6 +11,7 @@ from zipfile import BadZipFile, ZipFile
 import chardet
 import clevercsv
 import openpyxl
+from clevercsv.exceptions import Error as CleverCsvError
 
 from trunnion.register.keywords import COLUMNS
 from trunnion.register.problems import RegisterError
@@ -24,6 +25,19 @@ MAX_ROW_COUNT = 20_000
 MAX_COLUMN_COUNT = 100
 DIALECT_SAMPLE_LENGTH = 10_000
 ZIP_SIGNATURE = b"PK\x03\x04"
+# What the ZIP, XML and CSV readers raise for a file that is damaged or has another format.
+DAMAGED_FILE_ERRORS = (
+    BadZipFile,
+    CleverCsvError,
+    EOFError,
+    LookupError,
+    OSError,
+    ParseError,
+    RuntimeError,
+    TypeError,
+    ValueError,
+    zlib.error,
+)
 
 # A float is a numeric cell of a workbook.
 Cell = str | float
@@ -86,7 +100,8 @@ def read_csv_table(content: bytes) -> Table | None:
     encoding = chardet.detect(content, max_bytes=MAX_FILE_MEGABYTES * MEGABYTE)["encoding"]
     if encoding is None:
         raise RegisterError(ProblemCode.UNREADABLE_FILE)
-    text = content.decode(encoding)
+    # Fixed-width exports pad with NUL, which CleverCSV refuses.
+    text = content.decode(encoding).replace("\0", "")
     dialect = clevercsv.Detector().detect(text[:DIALECT_SAMPLE_LENGTH], delimiters=",;\t|")
     if dialect is None or not dialect.delimiter:
         return None
@@ -128,7 +143,7 @@ def read_table(content: bytes) -> Table:
     read = read_workbook_table if content.startswith(ZIP_SIGNATURE) else read_csv_table
     try:
         table = read(content)
-    except (BadZipFile, KeyError, OSError, ParseError, ValueError, zlib.error) as error:
+    except DAMAGED_FILE_ERRORS as error:
         raise RegisterError(ProblemCode.UNREADABLE_FILE) from error
     if table is None:
         raise RegisterError(ProblemCode.NO_HEADER)

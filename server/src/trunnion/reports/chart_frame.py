@@ -10,8 +10,8 @@ from reportlab.lib.colors import Color
 from trunnion.reports import theme
 from trunnion.reports.layout import shorten_text
 
-HEIGHT = 138
-LEFT_INSET, RIGHT_INSET, BOTTOM_INSET, TOP_INSET = 28, 10, 16, 34
+HEIGHT = 156
+LEFT_INSET, RIGHT_INSET, BOTTOM_INSET, TOP_INSET = 28, 10, 22, 38
 TICK_FONT_SIZE = 7
 
 Anchor = Literal["start", "middle", "end"]
