@@ -25,6 +25,7 @@ test('uploads an asset with the points of its template', async ({
   await admin.pressControl('Add asset');
   await admin.pressControl('Template, No template');
   await admin.pressControl(/^Vessel,/, 'radio');
+  await admin.getControl('Template, Vessel').waitFor();
   await admin.typeText('Name', 'Air receiver');
 
   await admin.pressControl('Save');

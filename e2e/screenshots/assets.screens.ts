@@ -83,6 +83,7 @@ test('Asset detail and point form', async ({openPhone}) => {
   await saveScreenshots(phone, 'point-form-scrolled');
   await phone.pressControl(/^Technique,/);
   await phone.pressControl('Temperature', 'radio');
+  await phone.getControl('Technique, Temperature').waitFor();
   await phone.typeText('Warning', '90');
   await phone.typeText('Alarm', '75');
   await phone.pressControl('Save');

@@ -37,8 +37,13 @@ export function AssetSummary({asset, treePoints}: AssetContext): ReactElement {
           size={52}
         />
         <Column gap="xs" grow>
-          <Row>
+          <Row gap="sm" wrap>
             <StatusBadge status={status} />
+            {lastMeasuredAt && (
+              <AppText variant="secondary">
+                {formatRelativeDay(lastMeasuredAt)}
+              </AppText>
+            )}
           </Row>
           <AppText variant="secondary">
             {joinParts([
@@ -67,23 +72,20 @@ export function AssetSummary({asset, treePoints}: AssetContext): ReactElement {
             label: t('assets.criticality'),
             value: t('assets.criticalityValue', {value: asset.criticality}),
           },
-          lastMeasuredAt !== undefined && {
-            label: t('assets.lastMeasured'),
-            value: formatRelativeDay(lastMeasuredAt),
-          },
-          asset.rpm !== null && {
-            label: t('assets.bearing'),
-            value: bearing
-              ? joinParts(
-                  BEARING_ORDER_NAMES.map(
-                    name =>
-                      `${name.toUpperCase()}\u00a0${formatNumber(bearing[name], 2)}×`,
-                  ),
-                )
-              : t('common.notSet'),
-          },
         ]}
       />
+      {asset.rpm !== null && (
+        <AppText variant="secondary">
+          {bearing
+            ? joinParts(
+                BEARING_ORDER_NAMES.map(
+                  name =>
+                    `${name.toUpperCase()}\u00a0${formatNumber(bearing[name], 2)}×`,
+                ),
+              )
+            : t('assets.noBearing')}
+        </AppText>
+      )}
     </Surface>
   );
 }

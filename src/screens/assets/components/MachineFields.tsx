@@ -10,8 +10,6 @@ import {FormNumberField} from '../../shared/form/NumberField';
 import {BearingCalculatorDialog} from './BearingCalculatorDialog';
 import {FieldGrid} from './FieldGrid';
 
-const ORDER_UNIT = createPlainUnit('×');
-
 /** Binds the form's `rpm`. */
 export function SpeedField(props: {
   isOptional?: boolean;
@@ -45,7 +43,7 @@ export function BearingFields(): ReactElement {
             isOptional
             label={name.toUpperCase()}
             hint={t(`assets.orders.${name}`)}
-            unit={ORDER_UNIT}
+            unit={createPlainUnit(`× ${t('assets.rpmUnit')}`)}
             range={ORDER_RANGE}
           />
         ))}

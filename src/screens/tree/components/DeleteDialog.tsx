@@ -41,7 +41,6 @@ export function DeleteDialog({
       onCancel={onClose}>
       <TextInputField
         label={t('tree.typeName')}
-        placeholder={name}
         error={error}
         autoCapitalize="none"
         autoCorrect={false}

@@ -14,6 +14,7 @@ import {NodeRow} from './NodeRow';
 import {TreePointRow} from './TreePointRow';
 
 const MAX_INDENT_DEPTH = 3;
+const CHEVRON_WIDTH = SIZES.icon;
 
 interface Props {
   row: TreeRow;
@@ -26,7 +27,7 @@ function AssetLinks({assetId}: {assetId: string}) {
   const {t} = useTranslation();
   const navigation = useNavigation();
   return (
-    <Row wrap style={styles.links}>
+    <Row gap="none" wrap style={styles.links}>
       <TextButton
         icon={Info}
         label={t('tree.assetDetails')}
@@ -47,7 +48,7 @@ function EmptyAreaRow({areaId}: {areaId: string}) {
   const {t} = useTranslation();
   const navigation = useNavigation();
   return (
-    <Row wrap style={styles.links}>
+    <Row gap="none" wrap style={styles.links}>
       {usePermission('editTree') ? (
         <TextButton
           icon={Plus}
@@ -97,16 +98,16 @@ function RowContent({row, menus, onExpand}: Props) {
 
 export function TreeRowItem(props: Props): ReactElement {
   const {kind, depth} = props.row;
-  // A row without a chevron is indented one step further.
-  const stepCount =
-    Math.min(depth, MAX_INDENT_DEPTH) + (kind === 'node' ? 0 : 1);
+  const indent =
+    Math.min(depth, MAX_INDENT_DEPTH) * SPACING.md +
+    (kind === 'node' ? 0 : CHEVRON_WIDTH);
   return (
-    <View style={{paddingLeft: stepCount * SPACING.md}}>
+    <View style={{paddingLeft: indent}}>
       <RowContent {...props} />
     </View>
   );
 }
 
 const styles = StyleSheet.create({
-  links: {minHeight: SIZES.touchTarget, rowGap: 0, columnGap: SPACING.xl},
+  links: {minHeight: SIZES.touchTarget, columnGap: SPACING.xl},
 });
