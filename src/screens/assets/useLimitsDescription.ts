@@ -22,10 +22,10 @@ export function useLimitsDescription(): (point: LimitedPoint) => string {
         const limit = point[name];
         return (
           limit !== null &&
-          `${t(`common.limit.${name}`)} ${formatNumber(round(unit.toDisplay(limit), MAX_DECIMALS))}`
+          `${t(`common.limit.${name}`)}\u00a0${formatNumber(round(unit.toDisplay(limit), MAX_DECIMALS))}`
         );
       }),
     );
-    return text ? `${text} ${unit.symbol}`.trim() : t('assets.noLimits');
+    return text ? `${text}\u00a0${unit.symbol}`.trim() : t('assets.noLimits');
   };
 }

@@ -53,12 +53,15 @@ export function LimitFields({
 }: Props): ReactElement {
   const {t} = useTranslation();
   const {getUnit, getUnitLabel} = useMeasurementFormat();
+  const isVibration = point.technique === 'vibration';
   const names: LimitName[] = hasLowLimits
     ? ['warn', 'alarm', 'lowWarn', 'lowAlarm']
     : ['warn', 'alarm'];
   return (
-    <Surface title={t('assets.limits')} detail={getUnitLabel(point)}>
-      {point.technique === 'vibration' && <PresetPicker />}
+    <Surface
+      title={t('assets.limits')}
+      detail={isVibration ? getUnitLabel(point) : undefined}>
+      {isVibration && <PresetPicker />}
       <FieldGrid>
         {names.map(name => (
           <FormNumberField
