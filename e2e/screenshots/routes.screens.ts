@@ -108,8 +108,8 @@ test('route run', async ({plant, openPhone}) => {
     buildRouteRun(route, {startedAt: WEEK_AGO, finishedAt: WEEK_AGO}),
   );
   const phone = await openPhone(plant.adminEmail);
-  await phone.setControls({isOnline: false});
   await phone.getControl(/^Start,/).waitFor();
+  await phone.setControls({isOnline: false});
   await saveScreenshots(phone, 'home-route-due');
   await phone.pressControl(/^Start,/);
   await saveScreenshots(phone, 'run-no-sensor');
