@@ -5,6 +5,7 @@ import {
 import {createNativeStackNavigator} from '@react-navigation/native-stack';
 import {act, render, waitFor} from '@testing-library/react-native';
 import {Provider} from 'react-redux';
+import {ServicesContext} from '../src/hooks/useServices';
 import {SessionContext, UserContext} from '../src/hooks/useSession';
 import {i18n} from '../src/i18n';
 import {updateSettings} from '../src/redux/settings/slice';
@@ -29,19 +30,23 @@ export async function renderScreen(server, component, params, settings = {}) {
   const navigation = createNavigationContainerRef();
   render(
     <Provider store={store}>
-      <SessionContext value={session}>
-        <UserContext value={server.user}>
-          <NavigationContainer
-            ref={navigation}
-            initialState={{routes: [{name: 'Tabs'}, {name: 'Tested', params}]}}>
-            <Stack.Navigator screenOptions={{headerShown: false}}>
-              <Stack.Screen name="Tabs" component={EmptyScreen} />
-              <Stack.Screen name="AssetDetail" component={EmptyScreen} />
-              <Stack.Screen name="Tested" component={component} />
-            </Stack.Navigator>
-          </NavigationContainer>
-        </UserContext>
-      </SessionContext>
+      <ServicesContext value={phone.services}>
+        <SessionContext value={session}>
+          <UserContext value={server.user}>
+            <NavigationContainer
+              ref={navigation}
+              initialState={{
+                routes: [{name: 'Tabs'}, {name: 'Tested', params}],
+              }}>
+              <Stack.Navigator screenOptions={{headerShown: false}}>
+                <Stack.Screen name="Tabs" component={EmptyScreen} />
+                <Stack.Screen name="AssetDetail" component={EmptyScreen} />
+                <Stack.Screen name="Tested" component={component} />
+              </Stack.Navigator>
+            </NavigationContainer>
+          </UserContext>
+        </SessionContext>
+      </ServicesContext>
     </Provider>,
   );
   return {
