@@ -147,6 +147,7 @@ test('action problems', async ({technician: phone, plant, openPhone}) => {
   await phone.page.unrouteAll();
   await phone.setControls({isOnline: true});
   await phone.getText('Your edit was not applied').waitFor();
+  await phone.getControl('Photo 1', 'img').waitFor();
   await scrollScreen(phone, -2000);
   await saveScreenshots(phone, 'action-dropped-edit');
   await phone.pressControl('Back');

@@ -1,4 +1,5 @@
 import {parseISO} from 'date-fns/parseISO';
+import truncate from 'lodash/truncate';
 import History from 'lucide-react-native/icons/history';
 import type {ReactElement} from 'react';
 import {useTranslation} from 'react-i18next';
@@ -16,6 +17,8 @@ import {
 } from '../../../operations/actions';
 import {useOperation} from '../../shared/useOperation';
 import {useMembers} from '../useMembers';
+
+const TITLE_TRUNCATION = {length: 48, separator: ' ', omission: '…'};
 
 /** Returns a line such as "Priority: High" for each changed field. */
 function useChangeLines({changes, action}: DroppedEdit): string[] {
@@ -54,7 +57,9 @@ function DroppedEditBanner({edit}: {edit: DroppedEdit}) {
   const {run} = useOperation();
   const {action, changes} = edit;
   const message = [
-    t('actions.droppedEdit.message', {title: action.title}),
+    t('actions.droppedEdit.message', {
+      title: truncate(action.title, TITLE_TRUNCATION),
+    }),
     ...useChangeLines(edit),
   ].join('\n');
   return (

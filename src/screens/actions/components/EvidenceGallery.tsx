@@ -86,7 +86,6 @@ export function EvidenceGallery({
       </View>
       {freeCount <= 0 && (
         <Banner
-          tone="neutral"
           title={t('actions.evidence.limit', {max: MAX_EVIDENCE_COUNT})}
           message={t('actions.evidence.limitHint')}
         />

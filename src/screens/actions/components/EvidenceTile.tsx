@@ -2,7 +2,7 @@ import {useNavigation} from '@react-navigation/native';
 import type {ReactElement} from 'react';
 import {useTranslation} from 'react-i18next';
 import {StyleSheet, View} from 'react-native';
-import {AppText, Row, Surface, Touchable} from '../../../components/ui';
+import {AppText, Column, Row, Surface, Touchable} from '../../../components/ui';
 import type {EvidenceEntry} from '../../../database/evidence';
 import {joinParts, useFormat} from '../../../i18n/format';
 import {SPACING} from '../../../theme';
@@ -25,11 +25,14 @@ export function EvidenceTile({entry, photoNumber}: Props): ReactElement {
   const defaultName =
     item.kind === 'photo'
       ? t('actions.photo.name', {number: photoNumber})
-      : joinParts([
-          point?.name ?? t('actions.evidence.reading'),
-          reading && formatRelativeDay(reading.takenAt),
-        ]);
+      : (point?.name ?? t('actions.evidence.reading'));
   const name = item.caption ?? defaultName;
+  const subtitle =
+    reading &&
+    joinParts([
+      item.caption && defaultName,
+      formatRelativeDay(reading.takenAt),
+    ]);
   return (
     <Surface style={styles.tile}>
       {item.mediaKey !== null && (
@@ -64,13 +67,12 @@ export function EvidenceTile({entry, photoNumber}: Props): ReactElement {
         </View>
       )}
       <Row gap="none">
-        <AppText
-          variant="secondary"
-          color="text"
-          numberOfLines={2}
-          style={styles.caption}>
-          {name}
-        </AppText>
+        <Column gap="none" grow style={styles.caption}>
+          <AppText variant="secondary" color="text" numberOfLines={2}>
+            {name}
+          </AppText>
+          {subtitle ? <AppText variant="secondary">{subtitle}</AppText> : null}
+        </Column>
         <EvidenceMenu item={item} name={name} variant="plain" />
       </Row>
     </Surface>
@@ -83,5 +85,5 @@ const styles = StyleSheet.create({
   photo: {flexGrow: 1},
   reading: {padding: SPACING.md},
   syncState: {alignItems: 'flex-start', padding: SPACING.sm, paddingBottom: 0},
-  caption: {flex: 1, paddingLeft: SPACING.md, paddingVertical: SPACING.xs},
+  caption: {paddingLeft: SPACING.md, paddingVertical: SPACING.xs},
 });

@@ -10,6 +10,7 @@ import {
   type StyleProp,
   type ViewStyle,
 } from 'react-native';
+import {ApiError} from '../../../api/ApiError';
 import {
   AppText,
   Icon,
@@ -49,13 +50,16 @@ export function ReadingPreview({
   const download = useSessionLoad(ensureReading, readingId);
   useRetryAfterSync(download);
 
-  if (reading?.deletedAt || (!reading && download.error)) {
+  const isDeleted = reading
+    ? reading.deletedAt !== null
+    : download.error instanceof ApiError && download.error.status === 404;
+  if (isDeleted || (!reading && download.error)) {
     return (
       <View style={[style, styles.notice]}>
-        <Icon icon={reading ? SearchX : CloudOff} color="textSecondary" />
+        <Icon icon={isDeleted ? SearchX : CloudOff} color="textSecondary" />
         <AppText variant="label" color="textSecondary" align="center">
           {t(
-            reading
+            isDeleted
               ? 'actions.evidence.readingDeleted'
               : 'actions.photo.notDownloaded',
           )}

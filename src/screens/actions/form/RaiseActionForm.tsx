@@ -58,7 +58,7 @@ export function RaiseActionForm({
   onOpenAction,
 }: Props): ReactElement {
   const {t} = useTranslation();
-  const {formatDateTime} = useFormat();
+  const {formatRelativeDay} = useFormat();
   const {formatReading} = useMeasurementFormat();
   const session = useSession();
   const initialValues = useSuggestedValues(origin);
@@ -96,7 +96,7 @@ export function RaiseActionForm({
             subtitle={joinParts([
               point.name,
               formatReading(reading, point),
-              formatDateTime(reading.takenAt),
+              formatRelativeDay(reading.takenAt),
             ])}
             value={isReadingAttached}
             onChange={setIsReadingAttached}
