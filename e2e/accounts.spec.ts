@@ -23,7 +23,7 @@ test('an invited user signs in with the link and sets a password', async ({
   await admin.typeText('E-mail', email);
   await admin.pressControl(/^Analyst,/, 'radio');
   await admin.pressControl('Send invitation');
-  await admin.getControl(`Ana Ruiz, ${email}, Analyst`).waitFor();
+  await admin.getControl(`Ana Ruiz, Analyst · ${email}`).waitFor();
 
   const invitee = await openPhone();
   await openMailLink(invitee, (await readMail(email)).link);

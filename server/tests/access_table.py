@@ -17,6 +17,7 @@ from tests.factories import (
     build_site,
     create_id,
 )
+from tests.transfer.support import PERIOD_REQUEST, SAMPLE_TEXT, build_export
 
 # `other_site` is an admin of another site.
 CALLERS = ["anonymous", "other_site", "technician", "analyst", "admin"]
@@ -29,6 +30,7 @@ ANY_ADMIN = [401, OK, 403, 403, OK]
 MEMBER = [401, 404, OK, OK, OK]
 ANALYST = [401, 404, 403, OK, OK]
 ADMIN = [401, 404, 403, 403, OK]
+JOB_OWNER = [401, 404, 404, 404, OK]
 
 
 @dataclass
@@ -136,4 +138,20 @@ OPERATIONS = {
         MEMBER, "PATCH", EVIDENCE_PATH + "/{evidence[id]}", build_constant(caption="Seal")
     ),
     "delete_evidence": Operation(MEMBER, "DELETE", EVIDENCE_PATH + "/{evidence[id]}"),
+    "download_register_template": Operation(ANY_USER, "GET", "/register-template"),
+    "start_import_preview": Operation(
+        ADMIN,
+        "POST",
+        "/sites/{site[id]}/imports",
+        build_upload=build_constant(files={"file": SAMPLE_TEXT.encode()}),
+    ),
+    "start_export": Operation(
+        MEMBER, "POST", "/sites/{site[id]}/exports", lambda r: build_export("readings")
+    ),
+    "start_report": Operation(
+        MEMBER, "POST", "/sites/{site[id]}/reports", lambda r: PERIOD_REQUEST
+    ),
+    "confirm_import": Operation(JOB_OWNER, "POST", "/jobs/{preview_job[id]}/confirm"),
+    "get_job": Operation(JOB_OWNER, "GET", "/jobs/{export_job[id]}"),
+    "download_job_file": Operation(JOB_OWNER, "GET", "/jobs/{export_job[id]}/file"),
 }

@@ -6,6 +6,8 @@ import pytest
 from tests.access_table import CALLERS, OK, OPERATIONS
 from tests.accounts import build_invitation
 from tests.factories import build_site, create_record, upload_media
+from tests.transfer.support import SAMPLE_TEXT, build_export, preview_import
+from trunnion.jobs import tasks
 
 OPENAPI = json.loads((Path(__file__).parents[1] / "openapi.json").read_text())
 OPENAPI_METHODS = {
@@ -83,6 +85,18 @@ def other_site(other_admin):
     return other_admin
 
 
+@pytest.fixture
+def jobs(admin, records, worker_environment):
+    """Add a finished import preview and a finished export to `records`."""
+    site = records.site
+    records.preview_job = preview_import(admin, site, SAMPLE_TEXT.encode())
+    records.export_job = create_record(
+        admin, f"/sites/{site['id']}/exports", build_export("actions")
+    )
+    tasks.run_job(records.preview_job["id"])
+    tasks.run_job(records.export_job["id"])
+
+
 def get_id(record):
     return record.get("id") or record["key"]
 
@@ -94,6 +108,8 @@ def test_table_lists_every_operation():
 @pytest.mark.parametrize("name", OPERATIONS)
 def test_operation_admits_only_its_callers(request, records, name):
     operation = OPERATIONS[name]
+    if operation.path.startswith("/jobs/"):
+        request.getfixturevalue("jobs")
 
     statuses = {}
     for caller in CALLERS:
@@ -129,6 +145,13 @@ def test_create_refuses_id_of_other_site(admin, records, other_records, name, re
     response = OPERATIONS[name].send_request(admin, records, id=foreign_id)
 
     assert (response.status_code, response.json()["code"]) == (409, "id_in_use")
+
+
+@pytest.mark.parametrize("record_name", ["asset", "point"])
+def test_export_cannot_name_other_site(admin, records, other_records, record_name):
+    fields = {f"{record_name}Id": getattr(other_records, record_name)["id"]}
+
+    assert OPERATIONS["start_export"].send_request(admin, records, **fields).status_code == 404
 
 
 def test_upload_refuses_key_of_other_site(admin, site, other_records):

@@ -90,6 +90,12 @@ def test_upload_may_exceed_the_json_limit(admin, site):
     assert upload_media(admin, site, JPEG_CONTENT + bytes(MAX_JSON_BYTES)).status_code == 200
 
 
+def test_register_may_exceed_the_json_limit(admin, site):
+    files = {"file": bytes(MAX_JSON_BYTES + 1)}
+
+    assert admin.post(f"/sites/{site['id']}/imports", files=files).status_code == 200
+
+
 def test_oversized_upload_is_refused(admin, site):
     response = upload_media(admin, site, JPEG_CONTENT + bytes(MAX_UPLOAD_BYTES))
 

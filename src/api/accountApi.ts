@@ -15,7 +15,7 @@ export interface AccountApi {
   ): Promise<Schemas['ManagedUser']>;
   resendInvitation(
     userId: string,
-    language: Schemas['MailLanguage'],
+    language: Schemas['Language'],
   ): Promise<void>;
   updateUser(
     userId: string,

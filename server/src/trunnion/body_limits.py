@@ -13,7 +13,7 @@ from trunnion.errors import ApiError, BodyTooLargeError, create_error_response
 # The largest valid JSON body is a route run that skips 5,000 points: about 700 kB.
 MAX_JSON_BYTES = 1024 * 1024
 MAX_UPLOAD_BYTES = 11 * 1024 * 1024
-UPLOAD_PATH_PATTERN = re.compile(r"/media|/sites/[^/]+/(register|import).*")
+UPLOAD_PATH_PATTERN = re.compile(r"/media|/sites/[^/]+/imports")
 
 
 def check_headers(request: Request) -> int:

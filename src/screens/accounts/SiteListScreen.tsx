@@ -7,16 +7,15 @@ import {
   FloatingActionButton,
   ListGroup,
   ListRow,
-  Row,
   ScreenLayout,
 } from '../../components/ui';
 import {listMembers} from '../../database/sites';
+import type {Site} from '../../domain/records';
 import {useLiveQuery} from '../../hooks/useLiveQuery';
 import {usePermission} from '../../hooks/useSession';
 import {useSiteSelection} from '../../hooks/useSite';
 import type {RootScreenProps} from '../../navigation/types';
 import {SiteScreen} from '../shared/SiteScreen';
-import {SyncStateLabel} from '../sync/components/SyncStateLabel';
 import {AdminOnlyScreen} from './components/AdminOnlyScreen';
 
 export function SiteListScreen({
@@ -27,11 +26,15 @@ export function SiteListScreen({
   const {sites} = useSiteSelection();
   const {data: members = []} = useLiveQuery(listMembers);
   const title = t('accounts.sites.title');
+  const currentLabel = t('accounts.sites.current');
   const header = <AppBar title={title} onBack={navigation.goBack} />;
 
-  function describeMembers(siteId: string) {
+  function describeSite(site: Site) {
+    if (site.syncState !== 'synced') {
+      return t(`common.syncState.${site.syncState}`);
+    }
     const count = members.filter(
-      member => member.isActive && member.siteIds.includes(siteId),
+      member => member.isActive && member.siteIds.includes(site.id),
     ).length;
     return count > 0 ? t('accounts.sites.userCount', {count}) : null;
   }
@@ -56,19 +59,14 @@ export function SiteListScreen({
                 key={site.id}
                 icon={Factory}
                 title={site.name}
-                subtitle={describeMembers(site.id)}
+                subtitle={describeSite(site)}
                 trailing={
-                  <Row gap="sm" wrap>
-                    <SyncStateLabel syncState={site.syncState} />
-                    {site.id === selectedSite.id && (
-                      <Badge tone="brand" label={t('accounts.sites.current')} />
-                    )}
-                  </Row>
+                  site.id === selectedSite.id && (
+                    <Badge tone="brand" label={currentLabel} />
+                  )
                 }
                 trailingLabel={
-                  site.id === selectedSite.id
-                    ? t('accounts.sites.current')
-                    : undefined
+                  site.id === selectedSite.id ? currentLabel : undefined
                 }
                 hasChevron
                 onPress={() =>

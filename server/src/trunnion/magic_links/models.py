@@ -5,7 +5,7 @@ from sqlalchemy import Text
 from sqlalchemy.orm import Mapped, mapped_column
 
 from trunnion.database import Base
-from trunnion.users.schemas import MailLanguage
+from trunnion.i18n import Language
 
 
 class MagicLink(Base):
@@ -16,7 +16,7 @@ class MagicLink(Base):
     id: Mapped[UUID] = mapped_column(primary_key=True, default=uuid4)
     # Not a foreign key: a request does the same work whether or not the account exists.
     email: Mapped[str] = mapped_column(index=True)
-    language: Mapped[MailLanguage] = mapped_column(Text)
+    language: Mapped[Language] = mapped_column(Text)
     # Set for an invitation.
     inviter_name: Mapped[str | None]
     code_hash: Mapped[str | None] = mapped_column(unique=True)

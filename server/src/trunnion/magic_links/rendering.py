@@ -5,11 +5,11 @@ from importlib.resources import files
 
 from jinja2 import Environment, PackageLoader, StrictUndefined, select_autoescape
 
+from trunnion.i18n import Language
 from trunnion.magic_links.codes import CODE_LIFETIME
 from trunnion.magic_links.models import MagicLink
 from trunnion.mail import Mail
 from trunnion.users.models import User
-from trunnion.users.schemas import MailLanguage
 
 STRINGS_BY_LANGUAGE = tomllib.loads(
     files("trunnion.magic_links").joinpath("strings.toml").read_text(encoding="utf-8")
@@ -55,7 +55,7 @@ def render_mail(link: MagicLink, user: User, code: str, public_url: str) -> Mail
     )
 
 
-def render_link_page(language: MailLanguage, nonce: str) -> str:
+def render_link_page(language: Language, nonce: str) -> str:
     return templates.get_template("link_page.html").render(
         language=language, strings=STRINGS_BY_LANGUAGE[language], nonce=nonce
     )

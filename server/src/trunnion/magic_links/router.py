@@ -1,11 +1,12 @@
 import secrets
 
-from fastapi import APIRouter, BackgroundTasks
+from fastapi import APIRouter, BackgroundTasks, Response
 from fastapi.responses import HTMLResponse
 
 from trunnion.auth.schemas import SignInResult
 from trunnion.auth.service import create_auth_session
 from trunnion.database import DatabaseSession
+from trunnion.i18n import Language
 from trunnion.magic_links import service
 from trunnion.magic_links.rendering import render_link_page
 from trunnion.magic_links.schemas import MagicCode, MagicLinkRequest
@@ -17,7 +18,6 @@ from trunnion.rate_limits.service import (
     ClientAddress,
 )
 from trunnion.settings import AppSettings
-from trunnion.users.schemas import MailLanguage
 
 router = APIRouter(prefix="/auth/magic", tags=["auth"])
 
@@ -46,8 +46,8 @@ async def verify_magic_code(
     return await create_auth_session(session, user, settings, is_from_magic_link=True)
 
 
-@router.get("/open", response_class=HTMLResponse)
-async def open_magic_link(language: MailLanguage = MailLanguage.ENGLISH) -> HTMLResponse:
+@router.get("/open", response_class=Response, responses={200: {"content": {"text/html": {}}}})
+async def open_magic_link(language: Language = Language.ENGLISH) -> HTMLResponse:
     """Return the page that hands the code in the URL's fragment to the app. It uses up nothing."""
     nonce = secrets.token_urlsafe(16)
     policy = f"default-src 'none'; style-src 'unsafe-inline'; script-src 'nonce-{nonce}'"

@@ -1,10 +1,11 @@
+from trunnion.i18n import Language
 from trunnion.schemas import Schema, ShortText
-from trunnion.users.schemas import EmailInput, MailLanguage
+from trunnion.users.schemas import EmailInput
 
 
 class MagicLinkRequest(Schema):
     email: EmailInput
-    language: MailLanguage = MailLanguage.ENGLISH
+    language: Language = Language.ENGLISH
 
 
 class MagicCode(Schema):

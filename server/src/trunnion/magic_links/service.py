@@ -4,16 +4,16 @@ from sqlalchemy import delete, func
 from sqlalchemy.ext.asyncio import AsyncSession
 
 from trunnion.errors import UnauthorizedError
+from trunnion.i18n import Language
 from trunnion.magic_links.codes import CODE_LIFETIME, hash_code
 from trunnion.magic_links.models import MagicLink
 from trunnion.schemas import get_current_time
 from trunnion.users.models import User
-from trunnion.users.schemas import MailLanguage
 from trunnion.users.service import find_active_user
 
 
 async def create_magic_link(
-    session: AsyncSession, email: str, language: MailLanguage, inviter: User | None = None
+    session: AsyncSession, email: str, language: Language, inviter: User | None = None
 ) -> UUID:
     created_at = get_current_time()
     link = MagicLink(

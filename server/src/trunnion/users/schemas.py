@@ -5,6 +5,7 @@ from uuid import UUID
 from pydantic import AfterValidator, EmailStr, Field, StringConstraints, with_config
 from typing_extensions import TypedDict
 
+from trunnion.i18n import Language
 from trunnion.schemas import SCHEMA_CONFIG, Name, NoNul, Schema
 
 MAX_SITE_COUNT = 1000
@@ -16,12 +17,6 @@ EmailInput = Annotated[
 ]
 PasswordInput = Annotated[str, StringConstraints(max_length=128), NoNul]
 NewPassword = Annotated[str, StringConstraints(min_length=10, max_length=128), NoNul]
-
-
-class MailLanguage(StrEnum):
-    ENGLISH = "en"
-    SPANISH = "es"
-    GERMAN = "de"
 
 
 class Role(StrEnum):
@@ -69,11 +64,11 @@ class Invitation(Schema):
     display_name: Name
     role: Role
     site_ids: Annotated[list[UUID], Field(min_length=1, max_length=MAX_SITE_COUNT)]
-    language: MailLanguage
+    language: Language
 
 
 class InvitationResend(Schema):
-    language: MailLanguage
+    language: Language
 
 
 @with_config(SCHEMA_CONFIG)

@@ -5,7 +5,6 @@ import type {ReactElement} from 'react';
 import {useTranslation} from 'react-i18next';
 import {StyleSheet, View} from 'react-native';
 import {
-  Badge,
   EmptyPlaceholder,
   ListGroupSegment,
   ListRow,
@@ -55,14 +54,8 @@ function UserRow({user}: {user: ManagedUser}) {
           ? t('accounts.users.self', {name: user.displayName})
           : user.displayName
       }
-      subtitle={user.email}
-      trailing={
-        <Badge
-          label={role}
-          tone={user.role === 'admin' ? 'brand' : 'neutral'}
-        />
-      }
-      trailingLabel={role}
+      subtitle={`${role} · ${user.email}`}
+      hasChevron
       onPress={() => navigation.navigate('UserForm', {user})}
     />
   );
