@@ -32,6 +32,7 @@ test('an analyst runs the assistant again after bearing data is added', async ({
     await createAccount('analyst', [plant.site.id]),
   );
   await saveBpfoReading(analyst);
+  await analyst.getText('Partly assessed').waitFor();
   await analyst.pressControl('2 checks not assessed');
   await analyst.getText(/^No bearing frequencies are set/).waitFor();
   await configureAssistant(plant);

@@ -53,7 +53,11 @@ function NoFindingHeading({findings, skippedChecks}: Assessment) {
   const checkedFaults = FAULTS.filter(
     fault => !skippedChecks.some(check => check.fault === fault),
   ).map(fault => t(`findings.fault.${fault}`));
-  const title = t(
+  // Every radial reading skips misalignment, so that alone does not make it incomplete.
+  const isComplete = skippedChecks.every(
+    ({cause}) => cause === 'no_axial_reading',
+  );
+  const completeTitle = t(
     findings.length > 0 ? 'findings.noActiveFinding' : 'findings.noFault',
   );
   return checkedFaults.length === 0 ? (
@@ -66,7 +70,8 @@ function NoFindingHeading({findings, skippedChecks}: Assessment) {
   ) : (
     <FindingHeading
       isRow
-      title={title}
+      tone={isComplete ? 'brand' : 'neutral'}
+      title={isComplete ? completeTitle : t('findings.partlyAssessed')}
       subtitle={t('findings.checked', {faults: checkedFaults.join(', ')})}
     />
   );
