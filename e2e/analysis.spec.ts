@@ -1,3 +1,4 @@
+import {configureAssistant, saveBpfoReading} from './support/assistant';
 import {expect, test} from './support/fixtures';
 import {postVibrationHistory} from './support/vibrationHistory';
 
@@ -75,4 +76,21 @@ test('a reading opened from the trend becomes the baseline of the latest spectru
   await phone.pressControl('Back');
 
   await expect(phone.getText(/^Baseline, /)).toBeVisible();
+});
+
+test('Show on spectrum scrolls to the spectrum, with the cursor on the evidence', async ({
+  plant,
+  openPhone,
+}) => {
+  await configureAssistant(plant, {diagnosticsEnabled: true});
+  const phone = await openPhone(plant.adminEmail);
+  await saveBpfoReading(phone);
+  await phone.pressControl('Envelope', 'radio');
+
+  await phone.pressControl('Show on spectrum');
+
+  await expect(phone.getControl(SPECTRUM_NAME, 'img')).toBeInViewport({
+    ratio: 1,
+  });
+  await expect(phone.getText(/^88\.\d Hz · .* mm\/s$/)).toBeVisible();
 });

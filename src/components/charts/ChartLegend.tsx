@@ -7,7 +7,6 @@ import {createSymbolPath} from './paths';
 const SWATCH_SIZE = 14;
 const SWATCH_CENTER = {x: 7, y: 7.5};
 const SWATCH_PATHS = {
-  trace: 'M0 7H14',
   band: 'M1 6H13V8H1Z',
   marker: 'M7 0v3M7 5.5v3M7 11v3',
   diamond: createSymbolPath('diamond', SWATCH_CENTER, 3),

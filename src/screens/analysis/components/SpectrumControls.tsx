@@ -1,14 +1,17 @@
 import uniq from 'lodash/uniq';
 import xor from 'lodash/xor';
-import type {ReactElement} from 'react';
+import {useMemo, type ReactElement} from 'react';
 import {useTranslation} from 'react-i18next';
 import {ScrollView, StyleSheet} from 'react-native';
 import {ChartLegend} from '../../../components/charts/ChartLegend';
+import {useCursor} from '../../../components/charts/cursorStore';
 import {AppText, Chip} from '../../../components/ui';
 import type {AsyncResult} from '../../../hooks/useLiveQuery';
-import {useFormat} from '../../../i18n/format';
+import {joinParts, useFormat} from '../../../i18n/format';
 import type {ReadingSpectra} from '../../../operations/loadSpectra';
 import {SPACING} from '../../../theme';
+import {getSpectrumValue} from '../spectrumCursor';
+import {createSpectrumModel} from '../spectrumModel';
 import type {SpectrumView} from '../useSpectrumView';
 import {SpectrumReadout} from './SpectrumReadout';
 import {ViewportControls} from './ViewportControls';
@@ -20,29 +23,30 @@ interface Props {
   baseline?: BaselineResult;
 }
 
-function BaselineLegend({baseline: {data, error}}: {baseline: BaselineResult}) {
+/** Gives the baseline's date and its amplitude at the cursor. */
+function BaselineLegend({
+  view,
+  baseline: {reading, spectra},
+}: {
+  view: SpectrumView;
+  baseline: ReadingSpectra;
+}) {
   const {t} = useTranslation();
   const {formatDate} = useFormat();
-  return error ? (
-    <AppText variant="secondary">{t('point.baselineUnavailable')}</AppText>
-  ) : (
-    <ChartLegend
-      entries={
-        data
-          ? [
-              {shape: 'trace', color: 'brand', label: t('point.thisReading')},
-              {
-                shape: 'band',
-                color: 'outline',
-                label: t('point.baselineOf', {
-                  date: formatDate(data.reading.takenAt),
-                }),
-              },
-            ]
-          : []
-      }
-    />
+  const cursor = useCursor(view.cursorStore);
+  const {kind} = view.settings;
+  const model = useMemo(
+    () => createSpectrumModel(spectra, kind, reading.metrics?.rpm ?? null),
+    [spectra, kind, reading],
   );
+  const label = joinParts([
+    t('point.baselineOf', {date: formatDate(reading.takenAt)}),
+    cursor &&
+      view.format.formatAmplitude(
+        getSpectrumValue(model, cursor.frequencyHz).amplitude,
+      ),
+  ]);
+  return <ChartLegend entries={[{shape: 'band', color: 'outline', label}]} />;
 }
 
 function LayerChips({
@@ -96,10 +100,14 @@ function LayerChips({
 /** What stands below the spectrum's chart: legend, readout, marker chips and zoom buttons. */
 export function SpectrumControls({view, baseline}: Props): ReactElement {
   const {t} = useTranslation();
+  const {isBaselineShown} = view.settings;
   return (
     <>
-      {baseline && view.settings.isBaselineShown && (
-        <BaselineLegend baseline={baseline} />
+      {isBaselineShown && baseline?.data && (
+        <BaselineLegend view={view} baseline={baseline.data} />
+      )}
+      {isBaselineShown && Boolean(baseline?.error) && (
+        <AppText variant="secondary">{t('point.baselineUnavailable')}</AppText>
       )}
       <SpectrumReadout view={view} />
       <LayerChips view={view} baseline={baseline} />

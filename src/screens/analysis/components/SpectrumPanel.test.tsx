@@ -184,3 +184,22 @@ it("puts the cursor on a finding's peak in the finding's spectrum", () => {
 
   expect(screen.getByText('88.4 Hz · 0.170 g')).toBeOnTheScreen();
 });
+
+it("gives the baseline's amplitude at the cursor", () => {
+  const waveform = synthesizeTones(
+    [{frequencyHz: 24.67, velocity: 1.3}],
+    SETTINGS,
+  );
+  const {spectra, metrics} = analyzeCapture(
+    {...waveform, ...SETTINGS},
+    {nominalRpm: 1480, typedRpm: null},
+  );
+
+  renderPanel({
+    baseline: {
+      data: {spectra, reading: {metrics, takenAt: '2020-03-01T12:00:00Z'}},
+    },
+  });
+
+  expect(screen.getByText(/^Baseline, .*2020 · 1.30 mm\/s$/)).toBeOnTheScreen();
+});
