@@ -1,6 +1,7 @@
 """The value of one cell, validated with the same types as the API's fields."""
 
 from collections.abc import Mapping
+from functools import lru_cache
 from typing import Any
 
 from pydantic import TypeAdapter, ValidationError
@@ -12,7 +13,13 @@ from trunnion.register.problems import RegisterError
 from trunnion.register.schemas import ProblemCode
 from trunnion.register.schemas import RegisterColumn as Column
 from trunnion.register.table import Cell
-from trunnion.register.text import AREA_SEPARATOR, ROUTE_SEPARATOR, get_keyword_key, split_names
+from trunnion.register.text import (
+    AREA_SEPARATOR,
+    CACHE_SIZE,
+    ROUTE_SEPARATOR,
+    get_keyword_key,
+    split_names,
+)
 from trunnion.schemas import Code, Name, Quantity, Unit
 
 MAX_AREA_DEPTH = 20
@@ -70,6 +77,7 @@ def validate_value(adapter: TypeAdapter[Any], value: Cell) -> Any:
         raise RegisterError(code, value=format_cell(value), limit=format_cell(limit)) from error
 
 
+@lru_cache(CACHE_SIZE)
 def parse_cell(column: Column, cell: Cell, decimal_separator: str | None) -> Any:
     if column in NUMBER_ADAPTERS:
         number = parse_number(cell, decimal_separator) if isinstance(cell, str) else cell

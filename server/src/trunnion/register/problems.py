@@ -27,18 +27,19 @@ class RegisterError(Exception):
             },
         )
 
+    def locate_problem(self, row: int | None, column: RegisterColumn | None) -> RegisterProblem:
+        """Return the problem, with `row` and `column` where the raiser did not know them."""
+        location = {"row": self.problem.row or row, "column": self.problem.column or column}
+        return self.problem.model_copy(update=location)
+
 
 @contextmanager
-def collect_problem(
-    problems: list[RegisterProblem], row: int | None = None, column: RegisterColumn | None = None
-) -> Iterator[None]:
-    """Append the block's `RegisterError` to `problems`. `row` and `column` are its defaults."""
+def collect_problem(problems: list[RegisterProblem], row: int | None = None) -> Iterator[None]:
+    """Append the block's `RegisterError` to `problems`. `row` is its default row."""
     try:
         yield
     except RegisterError as error:
-        error.problem.row = error.problem.row or row
-        error.problem.column = error.problem.column or column
-        problems.append(error.problem)
+        problems.append(error.locate_problem(row, None))
 
 
 def format_problem(problem: RegisterProblem, translator: Translator) -> str:

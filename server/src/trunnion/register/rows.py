@@ -92,11 +92,13 @@ def parse_rows(table: Table, problems: list[RegisterProblem]) -> list[RegisterRo
         values: Values = {}
         for index, cell in cells.items():
             column = table.columns.get(index)
-            with collect_problem(problems, row_number, column):
+            try:
                 if column is None and index not in table.ignored_headers:
                     raise RegisterError(ProblemCode.EXTRA_CELL, value=format_cell(cell))
                 if column is not None and not is_placeholder(column, cell):
                     values[column] = parse_cell(column, cell, decimal_separator)
+            except RegisterError as error:
+                problems.append(error.locate_problem(row_number, column))
         if len(problems) > previous_problem_count:
             continue
         with collect_problem(problems, row_number):

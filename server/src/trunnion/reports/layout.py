@@ -64,7 +64,9 @@ def create_panel(
     sides = ["LEFT", "RIGHT", "TOP", "BOTTOM"]
     style: list[Any] = [("BACKGROUND", (0, 0), (-1, -1), fill), ("VALIGN", (0, 0), (-1, -1), "TOP")]
     style += [(f"{side}PADDING", (0, 0), (-1, -1), padding) for side in sides]
-    return Table([[content]], [width], [height], style=style, cornerRadii=[theme.RADIUS] * 4)
+    return Table(
+        [[content]], [width], [height], style=style, hAlign="LEFT", cornerRadii=[theme.RADIUS] * 4
+    )
 
 
 def get_column_width(column_count: int) -> float:
@@ -82,7 +84,9 @@ def create_grid(cells: Sequence[TableCell], column_count: int) -> Table:
         ("RIGHTPADDING", (0, 0), (-2, -1), theme.GAP),
         ("RIGHTPADDING", (-1, 0), (-1, -1), 0),
     ]
-    return Table(rows, [width + theme.GAP] * (column_count - 1) + [width], style=style)
+    return Table(
+        rows, [width + theme.GAP] * (column_count - 1) + [width], style=style, hAlign="LEFT"
+    )
 
 
 def create_table(
@@ -99,7 +103,7 @@ def create_table(
         ("BOTTOMPADDING", (0, 0), (-1, -1), 4),
     ]
     widths = [share * theme.CONTENT_WIDTH for share in shares]
-    return Table([header_cells, *cells], widths, style=style, repeatRows=1)
+    return Table([header_cells, *cells], widths, style=style, hAlign="LEFT", repeatRows=1)
 
 
 class Bookmark(Flowable):

@@ -19,6 +19,7 @@ from trunnion.reports.summary_page import create_summary_page
 from trunnion.reports.wording import ReportWording
 from trunnion.schemas import get_current_time
 
+FOOTER_HEIGHT = 50
 FOOTER_BASELINE = 26
 FOOTER_FONT_SIZE = 7.5
 MAX_FOOTER_NAME_WIDTH = 220
@@ -42,8 +43,8 @@ def create_document(path: Path, site_name: str, wording: ReportWording) -> BaseD
         canvas.drawRightString(page_width - theme.MARGIN, FOOTER_BASELINE, page_text)
         canvas.restoreState()
 
-    content_height = page_height - 2 * theme.MARGIN
-    frame = Frame(theme.MARGIN, theme.MARGIN, theme.CONTENT_WIDTH, content_height, 0, 0, 0, 0)
+    content_height = page_height - theme.MARGIN - FOOTER_HEIGHT
+    frame = Frame(theme.MARGIN, FOOTER_HEIGHT, theme.CONTENT_WIDTH, content_height, 0, 0, 0, 0)
     return BaseDocTemplate(
         str(path),
         pagesize=theme.PAGE_SIZE,
