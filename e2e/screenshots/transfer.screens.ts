@@ -39,12 +39,16 @@ test('Import register', async ({plant, openPhone}) => {
   await saveScreenshots(phone, 'import-done');
 });
 
-test('Export of a point', async ({technician: phone}) => {
-  await phone.openPoint();
+test('Export of a point', async ({openPhone}) => {
+  const phone = await openPhone('analyst@example.com');
+  await phone.pressControl('Tree', 'tab');
+  await phone.pressControl(/^Pump house,/);
+  await phone.openPoint('Cooling pump 1');
   await phone.pressControl('More options');
   await phone.pressControl('Export readings');
   await phone.getControl('Create CSV').waitFor();
   await saveScreenshots(phone, 'export');
+  await phone.pressControl(/^Actions,/, 'radio');
   await phone.pressControl('Create CSV');
   await phone.getText('Nothing to export').waitFor();
   await saveScreenshots(phone, 'export-empty');

@@ -1,9 +1,8 @@
 import type {ReactElement} from 'react';
 import {useTranslation} from 'react-i18next';
 import {StyleSheet, View} from 'react-native';
-import {Chip, Row, Surface} from '../../../components/ui';
+import {Row, SegmentedControl, Surface} from '../../../components/ui';
 import {useServices} from '../../../hooks/useServices';
-import {SPACING} from '../../../theme';
 import {DateField} from '../../shared/form/DateField';
 import {createPeriod, type Period, type PeriodPreset} from '../period';
 
@@ -18,22 +17,15 @@ export function PeriodFields({presets, period, onChange}: Props): ReactElement {
   const today = useServices().clock.getTime();
   return (
     <Surface title={t('transfer.period.title')}>
-      <Row
-        wrap
-        gap="none"
-        role="radiogroup"
-        aria-label={t('transfer.period.title')}
-        style={styles.presets}>
-        {presets.map(preset => (
-          <Chip
-            key={preset}
-            role="radio"
-            label={t(`transfer.period.${preset}`)}
-            isSelected={preset === period.preset}
-            onPress={() => onChange(createPeriod(preset, today))}
-          />
-        ))}
-      </Row>
+      <SegmentedControl
+        label={t('transfer.period.title')}
+        options={presets.map(preset => ({
+          value: preset,
+          label: t(`transfer.period.${preset}`),
+        }))}
+        value={period.preset}
+        onChange={preset => onChange(createPeriod(preset, today))}
+      />
       {period.preset !== 'all' && (
         <Row wrap>
           <View style={styles.date}>
@@ -62,6 +54,5 @@ export function PeriodFields({presets, period, onChange}: Props): ReactElement {
 }
 
 const styles = StyleSheet.create({
-  presets: {columnGap: SPACING.xs},
   date: {flexGrow: 1, minWidth: 140},
 });
