@@ -1,5 +1,5 @@
 /** Recovery after the server's database was restored from an older backup. */
-import {and, eq, inArray, sql} from 'drizzle-orm';
+import {and, eq, inArray, isNotNull, or, sql} from 'drizzle-orm';
 import chunk from 'lodash/chunk';
 import omit from 'lodash/omit';
 import sortBy from 'lodash/sortBy';
@@ -53,7 +53,7 @@ function sortParentsFirst(records: ServerRecord[]) {
   });
 }
 
-/** Returns the user's records of the site as the server last held them. */
+/** Returns the user's records as the server last held them. An admin's include all tombstones. */
 async function listOwnRecords(
   connection: Connection,
   entity: Entity,
@@ -62,11 +62,15 @@ async function listOwnRecords(
 ): Promise<ServerRecord[]> {
   const table = RECORD_TABLES[entity];
   const author = sql`${table}.${sql.identifier(getAuthorField(entity))}`;
+  const isOwn = or(
+    eq(author, user.id),
+    user.role === 'admin' ? isNotNull(table.deletedAt) : undefined,
+  );
   const rows = await connection
     .select({row: table, copy: serverCopies.record})
     .from(table)
     .leftJoin(serverCopies, eq(serverCopies.recordId, table.id))
-    .where(and(eq(table.siteId, siteId), eq(author, user.id)))
+    .where(and(eq(table.siteId, siteId), isOwn))
     .orderBy(table.version);
   return sortParentsFirst(
     rows.flatMap(({row, copy}) =>
