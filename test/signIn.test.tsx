@@ -12,9 +12,11 @@ async function renderSignIn(server) {
   await screen.findByRole('button', {name: 'Sign in'});
 }
 
+beforeEach(() => jest.mocked(Linking.addEventListener).mockClear());
+
 function openLink(url) {
-  const [, listener] = jest.mocked(Linking.addEventListener).mock.lastCall;
-  act(() => listener({url}));
+  const {calls} = jest.mocked(Linking.addEventListener).mock;
+  return act(async () => calls.forEach(([, listener]) => listener({url})));
 }
 
 it('offers a retry that signs in once the server is reachable', async () => {
@@ -36,7 +38,7 @@ it('signs in with a link that reaches the running app', async () => {
   const {server, site} = createPlant();
   await renderSignIn(server);
 
-  openLink(SIGN_IN_LINK);
+  await openLink(SIGN_IN_LINK);
 
   expect(await screen.findByText(site.name)).toBeOnTheScreen();
 });
@@ -60,7 +62,7 @@ it('keeps the session when a link reaches a signed-in phone', async () => {
   await renderApp(server);
   await screen.findByText(site.name);
 
-  openLink(SIGN_IN_LINK);
+  await openLink(SIGN_IN_LINK);
 
   expect(await screen.findByText(/^You are signed in as/)).toBeOnTheScreen();
 });

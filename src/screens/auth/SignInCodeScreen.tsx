@@ -14,13 +14,8 @@ import {SignInForm} from './components/SignInForm';
 import {useServerPrompt} from './useServerPrompt';
 import {useSignInSubmit} from './useSignInSubmit';
 
-interface CodeFieldProps {
-  linkCode: string | undefined;
-  serverUrl: string | null;
-}
-
-/** Submits the code of an opened link at once, and again after the server address is set. */
-function CodeField({linkCode, serverUrl}: CodeFieldProps) {
+/** Submits the code of an opened link at once. */
+function CodeField({linkCode}: {linkCode: string | undefined}) {
   const {t} = useTranslation();
   const form = useForm();
   useEffect(() => {
@@ -28,7 +23,7 @@ function CodeField({linkCode, serverUrl}: CodeFieldProps) {
       form.change('code', linkCode);
       void form.submit();
     }
-  }, [form, linkCode, serverUrl]);
+  }, [form, linkCode]);
   return (
     <FormTextField
       name="code"
@@ -62,12 +57,14 @@ export function SignInCodeScreen({
       message={email ? t('auth.linkSent', {email}) : t('auth.codeMessage')}
       serverPrompt={serverPrompt}>
       <Form<{code: string}>
+        // A new form submits the link's code again after the server address is set.
+        key={linkCode && serverPrompt.serverUrl}
         onSubmit={({code}) =>
           submit(api => api.verifyMagicCode(extractSignInCode(code)))
         }>
         {() => (
           <SignInForm>
-            <CodeField linkCode={linkCode} serverUrl={serverPrompt.serverUrl} />
+            <CodeField linkCode={linkCode} />
           </SignInForm>
         )}
       </Form>
