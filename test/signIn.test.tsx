@@ -6,6 +6,7 @@ import {createPlant} from './plant';
 import {pressControl, renderApp, renderPhone, typeText} from './renderApp';
 
 const SIGN_IN_LINK = `trunnion://sign-in?code=${FAKE_CODE}`;
+const HOME_TILE = 'In alarm, 0';
 
 async function renderSignIn(server) {
   await renderApp(server, {isSignedIn: false});
@@ -20,7 +21,7 @@ function openLink(url) {
 }
 
 it('offers a retry that signs in once the server is reachable', async () => {
-  const {server, site} = createPlant();
+  const {server} = createPlant();
   server.isOffline = true;
   await renderSignIn(server);
   await typeText('E-mail', server.user.email);
@@ -31,16 +32,16 @@ it('offers a retry that signs in once the server is reachable', async () => {
   server.isOffline = false;
   await pressControl('Retry');
 
-  expect(await screen.findByText(site.name)).toBeOnTheScreen();
+  expect(await screen.findByLabelText(HOME_TILE)).toBeOnTheScreen();
 });
 
 it('signs in with a link that reaches the running app', async () => {
-  const {server, site} = createPlant();
+  const {server} = createPlant();
   await renderSignIn(server);
 
   await openLink(SIGN_IN_LINK);
 
-  expect(await screen.findByText(site.name)).toBeOnTheScreen();
+  expect(await screen.findByLabelText(HOME_TILE)).toBeOnTheScreen();
 });
 
 it('asks a new phone for the server address before it uses a link', async () => {
@@ -58,9 +59,9 @@ it('asks a new phone for the server address before it uses a link', async () => 
 });
 
 it('keeps the session when a link reaches a signed-in phone', async () => {
-  const {server, site} = createPlant();
+  const {server} = createPlant();
   await renderApp(server);
-  await screen.findByText(site.name);
+  await screen.findByLabelText(HOME_TILE);
 
   await openLink(SIGN_IN_LINK);
 

@@ -4,6 +4,7 @@ import {pressControl, renderApp, typeText} from './renderApp';
 
 async function openSites() {
   await renderApp(createPlant({role: 'admin'}).server);
+  await screen.findByLabelText('In alarm, 0');
   await pressControl('More options');
   await pressControl('Settings');
   await pressControl(/^Sites/);
