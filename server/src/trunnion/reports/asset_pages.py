@@ -2,6 +2,7 @@
 
 import io
 import textwrap
+from collections.abc import Hashable
 
 from reportlab.platypus import Flowable, Image, PageBreak, Spacer
 
@@ -93,15 +94,21 @@ def create_finding_panel(finding: Finding, point_name: str, wording: ReportWordi
 
 
 def create_findings(condition: AssetCondition, wording: ReportWording) -> list[Flowable]:
-    content: list[Flowable] = []
+    """Points that show the same fault share one panel, with the evidence of the worst point."""
+    groups: dict[Hashable, tuple[Finding, list[str]]] = {}
     for point in condition.attention_points:
         for finding in point.findings:
-            content += [create_finding_panel(finding, point.point.name, wording), Spacer(0, 5)]
+            key = (finding.fault, finding.stage, finding.component)
+            _, point_names = groups.setdefault(key, (finding, []))
+            point_names.append(point.point.name)
+    content: list[Flowable] = []
+    for finding, point_names in groups.values():
+        content += [create_finding_panel(finding, ", ".join(point_names), wording), Spacer(0, 5)]
     return [*create_heading(wording.get_text("findings")), *content[:-1]] if content else []
 
 
 def create_charts(details: AssetDetails, wording: ReportWording) -> list[Flowable]:
-    column_count = 2 if len(details.trends) > 1 else 1
+    column_count = 2 if len(details.trends) == 4 else max(len(details.trends), 1)
     width = get_column_width(column_count)
     charts: list[Flowable] = []
     if details.trends:

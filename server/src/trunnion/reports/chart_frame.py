@@ -10,7 +10,7 @@ from reportlab.lib.colors import Color
 from trunnion.reports import theme
 from trunnion.reports.layout import shorten_text
 
-HEIGHT = 156
+HEIGHT = 146
 LEFT_INSET, RIGHT_INSET, BOTTOM_INSET, TOP_INSET = 28, 10, 22, 38
 TICK_FONT_SIZE = 7
 
