@@ -6,6 +6,7 @@ import {pressControl, renderApp} from './renderApp';
 
 async function openScreen(title) {
   const phone = await renderApp(createPlant({role: 'admin'}).server);
+  await screen.findByLabelText('In alarm, 0');
   await pressControl('More options');
   await pressControl('Settings');
   await pressControl(new RegExp(`^${title},`));
