@@ -1,4 +1,4 @@
-import {screen, waitFor} from '@testing-library/react-native';
+import {act, fireEvent, screen, waitFor} from '@testing-library/react-native';
 import {ApiError} from '../src/api/ApiError';
 import {FAKE_FILE_CONTENT} from './fakeApi/jobApi';
 import {createPlant} from './plant';
@@ -49,8 +49,9 @@ it('refuses a register of more than 10 MB on the phone', async () => {
     name: 'plant.xlsx',
     sizeBytes: 11_000_000,
   });
+  const button = await screen.findByRole('button', {name: 'Choose a file'});
 
-  await pressControl('Choose a file');
+  await act(async () => fireEvent.press(button));
 
   expect(
     await screen.findByText(/^The file is larger than 10 MB/),
