@@ -80,6 +80,8 @@ def serve(
         workers=workers,
         log_config=None,
         access_log=False,
+        # On a busy machine a worker needs more than the default 5 s to import the application.
+        timeout_worker_healthcheck=60,
     )
 
 
