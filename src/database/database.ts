@@ -1,16 +1,15 @@
 import {Mutex} from 'async-mutex';
 import {drizzle, type SqliteRemoteDatabase} from 'drizzle-orm/sqlite-proxy';
 import type {SqlDriver} from '../platform/SqlDriver';
+import {LiveQuery, type Observer} from './liveQuery';
 import {migrateDatabase, runInTransaction} from './migrate';
 
 /** Builds and runs queries. It is valid only inside the callback that received it. */
-export type Connection = SqliteRemoteDatabase;
+export type Connection = SqliteRemoteDatabase & {
+  /** Runs SQL text. For statements with thousands of values, which Drizzle builds slowly. */
+  runSql: SqlDriver['query'];
+};
 export type Query<T> = (connection: Connection) => Promise<T>;
-
-export interface Observer<T> {
-  onResult: (result: T) => void;
-  onError: (error: unknown) => void;
-}
 
 /**
  * Reads and writes run one at a time, so a rollback cannot discard another write.
@@ -20,87 +19,82 @@ export interface Database {
   read<T>(query: Query<T>): Promise<T>;
   /** Runs `work` in one transaction. */
   write<T>(work: Query<T>): Promise<T>;
-  /** Runs `query` now and after each commit to a table that it read. Returns a stop function. */
-  observe<T>(query: Query<T>, observer: Observer<T>): () => void;
+  observe<T>(query: Query<T>, observer: Observer<T>): LiveQuery<T>;
   close(): Promise<void>;
 }
 
 const READ_TABLE_PATTERN = /\b(?:from|join) "(\w+)"/gi;
 const WRITTEN_TABLE_PATTERN = /^(?:insert into|update|delete from) "(\w+)"/gi;
 
-/** Returns a connection that adds each table name matching `pattern` to `tableNames`. */
-function createConnection(
-  driver: SqlDriver,
-  pattern: RegExp,
-  tableNames: Set<string>,
-): Connection {
-  return drizzle(async (sql, params, method) => {
-    for (const [, tableName] of sql.matchAll(pattern)) {
-      tableNames.add(tableName);
-    }
-    const rows = await driver.query(sql, params);
+function createConnection(runSql: SqlDriver['query']): Connection {
+  const queryBuilder = drizzle(async (sql, params, method) => {
+    const rows = await runSql(sql, params);
     return {rows: method === 'get' ? rows[0] : rows};
   });
+  return Object.assign(queryBuilder, {runSql});
+}
+
+function addTableNames(tableNames: Set<string>, sql: string, pattern: RegExp) {
+  for (const [, tableName] of sql.matchAll(pattern)) {
+    tableNames.add(tableName);
+  }
 }
 
 export async function openDatabase(driver: SqlDriver): Promise<Database> {
   await migrateDatabase(driver);
   const mutex = new Mutex();
-  const commitListeners = new Set<(tableNames: Set<string>) => void>();
-
-  function read<T>(query: Query<T>, tableNames = new Set<string>()) {
-    return mutex.runExclusive(() =>
-      query(createConnection(driver, READ_TABLE_PATTERN, tableNames)),
-    );
-  }
+  const readConnection = createConnection(driver.query);
+  const liveQueries = new Set<
+    Pick<LiveQuery<unknown>, 'handleCommit' | 'stop'>
+  >();
 
   async function write<T>(work: Query<T>) {
     const tableNames = new Set<string>();
+    const connection = createConnection((sql, params) => {
+      addTableNames(tableNames, sql, WRITTEN_TABLE_PATTERN);
+      return driver.query(sql, params);
+    });
     const result = await mutex.runExclusive(() =>
-      runInTransaction(driver, () =>
-        work(createConnection(driver, WRITTEN_TABLE_PATTERN, tableNames)),
-      ),
+      runInTransaction(driver, () => work(connection)),
     );
-    commitListeners.forEach(listener => listener(tableNames));
+    liveQueries.forEach(liveQuery => liveQuery.handleCommit(tableNames));
     return result;
   }
 
+  async function runTracedQuery<T>(query: Query<T>, tableNames: Set<string>) {
+    const startMs = Date.now();
+    let fingerprint = '';
+    const result = await query(
+      createConnection(async (sql, params) => {
+        addTableNames(tableNames, sql, READ_TABLE_PATTERN);
+        const rows = await driver.query(sql, params);
+        fingerprint += JSON.stringify(rows);
+        return rows;
+      }),
+    );
+    return {result, fingerprint, durationMs: Date.now() - startMs};
+  }
+
   function observe<T>(query: Query<T>, observer: Observer<T>) {
-    const readTableNames = new Set<string>();
-    let isScheduled = false;
-
-    function handleCommit(writtenTableNames: Set<string>) {
-      if ([...writtenTableNames].some(name => readTableNames.has(name))) {
-        scheduleQuery();
-      }
-    }
-
-    function scheduleQuery() {
-      if (isScheduled) {
-        return;
-      }
-      isScheduled = true;
-      read(connection => {
-        isScheduled = false;
-        return query(connection);
-      }, readTableNames).then(
-        result =>
-          commitListeners.has(handleCommit) && observer.onResult(result),
-        error => commitListeners.has(handleCommit) && observer.onError(error),
-      );
-    }
-
-    commitListeners.add(handleCommit);
-    scheduleQuery();
-    return () => commitListeners.delete(handleCommit);
+    const liveQuery: LiveQuery<T> = new LiveQuery(
+      (tableNames, onStart) =>
+        mutex.runExclusive(() => {
+          onStart();
+          return runTracedQuery(query, tableNames);
+        }),
+      observer,
+      () => liveQueries.delete(liveQuery),
+    );
+    liveQueries.add(liveQuery);
+    return liveQuery;
   }
 
   return {
-    read,
+    read: query => mutex.runExclusive(() => query(readConnection)),
     write,
     observe,
     close() {
-      commitListeners.clear();
+      liveQueries.forEach(liveQuery => liveQuery.stop());
       return mutex.runExclusive(() => driver.close());
     },
   };

@@ -1,8 +1,8 @@
 /** Queries that work on the table of any synced entity. */
-import {eq, getTableColumns, sql, type SQL} from 'drizzle-orm';
+import {eq, getTableColumns, getTableName, type Column} from 'drizzle-orm';
 import chunk from 'lodash/chunk';
-import mapValues from 'lodash/mapValues';
 import type {Entity, LocalRecord} from '../domain/records';
+import type {SqlValue} from '../platform/SqlDriver';
 import type {Connection} from './database';
 import * as schema from './schema';
 
@@ -48,22 +48,40 @@ export async function getRecord<E extends Entity>(
   return record;
 }
 
-/** Inserts `records`. An existing row is replaced, if `condition` is absent or holds. */
+function listSqlValues(columns: Column[], records: object[]): SqlValue[] {
+  const values: SqlValue[] = [];
+  for (const record of records as Record<string, unknown>[]) {
+    for (const column of columns) {
+      const value = record[column.name] ?? null;
+      values.push(
+        value === null ? null : (column.mapToDriverValue(value) as SqlValue),
+      );
+    }
+  }
+  return values;
+}
+
+/** Inserts `records`. An existing row is replaced always, or only by a higher version. */
 export async function upsertRecords(
   connection: Connection,
   entity: Entity,
   records: LocalRecord<Entity>[],
-  condition?: SQL,
+  replace: 'always' | 'ifNewer' = 'always',
 ): Promise<void> {
+  if (records.length === 0) {
+    return;
+  }
   const table = RECORD_TABLES[entity];
-  const set = mapValues(getTableColumns(table), (_, name) =>
-    sql.raw(`excluded."${name}"`),
-  );
+  const columns: Column[] = Object.values(getTableColumns(table));
+  const names = columns.map(column => `"${column.name}"`);
+  const placeholders = `(${names.map(() => '?')})`;
   for (const rows of chunk(records, ROWS_PER_STATEMENT)) {
-    await connection
-      .insert(table)
-      .values(rows)
-      .onConflictDoUpdate({target: table.id, set, setWhere: condition});
+    await connection.runSql(
+      `insert into "${getTableName(table)}" (${names}) values ${rows.map(() => placeholders)}
+       on conflict (id) do update set ${names.map(name => `${name} = excluded.${name}`)}
+       ${replace === 'ifNewer' ? 'where excluded.version > version' : ''}`,
+      listSqlValues(columns, rows),
+    );
   }
 }
 

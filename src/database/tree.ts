@@ -1,4 +1,4 @@
-import {and, desc, eq, max, sql, type SQL} from 'drizzle-orm';
+import {and, desc, eq, getTableColumns, max, sql, type SQL} from 'drizzle-orm';
 import {alias} from 'drizzle-orm/sqlite-core';
 import type {Node, Point, Site} from '../domain/records';
 import {
@@ -9,6 +9,7 @@ import {
   type TreePoint,
 } from '../domain/tree';
 import type {Connection} from './database';
+import {selectAsJson} from './jsonRows';
 import {isCountedReading} from './readings';
 import {findRecord} from './records';
 import {nodes, points, readings} from './schema';
@@ -25,24 +26,30 @@ export async function listPointsWithReading(
     .where(and(eq(readings.pointId, points.id), isCountedReading))
     .orderBy(desc(readings.takenAt), desc(readings.id))
     .limit(1);
-  return connection
+  const {id, overall, takenAt, fields, findings} = latest;
+  const rows = await connection
     .select({
-      point: points,
-      latestReading: {
-        id: latest.id,
-        overall: latest.overall,
-        takenAt: latest.takenAt,
-        fields: latest.fields,
-        findings: latest.findings,
-      },
+      point: selectAsJson(getTableColumns(points)),
+      reading: selectAsJson({id, overall, takenAt, fields, findings}),
     })
     .from(points)
     .leftJoin(latest, eq(latest.id, sql`${latestId}`))
     .where(filter);
+  return rows.map(({point, reading}) => ({
+    point,
+    latestReading: reading.id ? reading : null,
+  }));
 }
 
-async function listNodes(connection: Connection, siteId: string) {
-  return connection.select().from(nodes).where(eq(nodes.siteId, siteId));
+export async function listNodes(
+  connection: Connection,
+  siteId: string,
+): Promise<Node[]> {
+  const rows = await connection
+    .select({node: selectAsJson(getTableColumns(nodes))})
+    .from(nodes)
+    .where(eq(nodes.siteId, siteId));
+  return rows.map(({node}) => node);
 }
 
 /** Returns the site's areas and assets without points, so every status is `noData`. */

@@ -1,5 +1,5 @@
-import isEqual from 'lodash/isEqual';
-import {useCallback, useEffect, useState} from 'react';
+import {NavigationContext} from '@react-navigation/native';
+import {useCallback, useContext, useEffect, useState} from 'react';
 import type {Connection} from '../database/database';
 import type {Session} from '../sync/session';
 import {useSession} from './useSession';
@@ -36,7 +36,7 @@ function parseArgs<Args>(key: string): Args {
 }
 
 /**
- * Returns the result of `query` and follows the database.
+ * Returns the result of `query` and follows the database while its screen is in front.
  * `query` must be a module-level function, and `args` must be JSON values.
  */
 export function useLiveQuery<Args extends unknown[], T>(
@@ -45,20 +45,26 @@ export function useLiveQuery<Args extends unknown[], T>(
 ): AsyncResult<T> {
   const {database} = useSession();
   const {key, setOutcome, result} = useOutcome<T>(args);
-  useEffect(
-    () =>
-      database.observe(
-        connection => query(connection, ...parseArgs<Args>(key)),
-        {
-          onResult: data =>
-            setOutcome(previous =>
-              isEqual(previous, {key, data}) ? previous : {key, data},
-            ),
-          onError: error => setOutcome({key, error}),
-        },
-      ),
-    [database, query, key, setOutcome],
-  );
+  const navigation = useContext(NavigationContext);
+  useEffect(() => {
+    const liveQuery = database.observe(
+      connection => query(connection, ...parseArgs<Args>(key)),
+      {
+        onResult: data => setOutcome({key, data}),
+        onError: error => setOutcome({key, error}),
+      },
+    );
+    const followFocus = () =>
+      liveQuery.setPaused(navigation?.isFocused() === false);
+    const removeFocusListener = navigation?.addListener('focus', followFocus);
+    const removeBlurListener = navigation?.addListener('blur', followFocus);
+    followFocus();
+    return () => {
+      removeFocusListener?.();
+      removeBlurListener?.();
+      liveQuery.stop();
+    };
+  }, [database, navigation, query, key, setOutcome]);
   return result;
 }
 

@@ -1,7 +1,6 @@
-import {eq, max} from 'drizzle-orm';
 import {v4 as createUuid} from 'uuid';
 import {getRecord} from '../database/records';
-import {points} from '../database/schema';
+import {getNextSortIndex} from '../database/tree';
 import {buildNewPoint} from '../domain/pointDefaults';
 import type {Node, Point} from '../domain/records';
 import type {Session} from '../sync/session';
@@ -19,10 +18,6 @@ export function createAdHocPoint(
 ): Promise<Point> {
   return session.commit(async writer => {
     const site = await getRecord(writer.connection, 'site', asset.siteId);
-    const [{lastSortIndex}] = await writer.connection
-      .select({lastSortIndex: max(points.sortIndex)})
-      .from(points)
-      .where(eq(points.assetId, asset.id));
     return writer.create(
       'point',
       buildNewPoint(site, asset, {
@@ -31,7 +26,7 @@ export function createAdHocPoint(
         name: name.trim(),
         technique,
         adHoc: true,
-        sortIndex: (lastSortIndex ?? -1) + 1,
+        sortIndex: await getNextSortIndex(writer.connection, asset.id),
         ...(technique === 'vibration' && {axis}),
         ...(technique === 'process' && {unit: unit.trim()}),
       }),

@@ -4,7 +4,6 @@ import partition from 'lodash/partition';
 import type {Connection} from '../database/database';
 import {
   ENTITIES,
-  RECORD_TABLES,
   removeRecord,
   ROWS_PER_STATEMENT,
   updateRecord,
@@ -61,7 +60,7 @@ export async function applyServerRecords(
       connection,
       entity,
       otherRecords.map(record => ({...record, syncState: 'synced'})),
-      sql`excluded.version > ${RECORD_TABLES[entity].version}`,
+      'ifNewer',
     );
   }
 }
