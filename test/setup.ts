@@ -22,3 +22,8 @@ jest.mock('@shopify/flash-list/dist/recyclerview/utils/measureLayout', () => {
 jest.mock('react-native-actions-sheet', () => require('./actionSheetMock'));
 
 configure({asyncUtilTimeout: 30_000});
+
+// The app updates whenever its database or sync loop does, which no `act` call can enclose.
+beforeEach(() => {
+  globalThis.IS_REACT_ACT_ENVIRONMENT = false;
+});

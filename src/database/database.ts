@@ -76,7 +76,7 @@ export async function openDatabase(driver: SqlDriver): Promise<Database> {
   }
 
   function observe<T>(query: Query<T>, observer: Observer<T>) {
-    const liveQuery: LiveQuery<T> = new LiveQuery(
+    const liveQuery: LiveQuery<T> = new LiveQuery<T>(
       (tableNames, onStart) =>
         mutex.runExclusive(() => {
           onStart();
