@@ -1,7 +1,7 @@
 import {Mutex} from 'async-mutex';
 import {drizzle, type SqliteRemoteDatabase} from 'drizzle-orm/sqlite-proxy';
 import type {SqlDriver} from '../platform/SqlDriver';
-import {LiveQuery, type Observer} from './liveQuery';
+import {LiveQuery, type Observer, type QueryRun} from './liveQuery';
 import {migrateDatabase, runInTransaction} from './migrate';
 
 /** Builds and runs queries. It is valid only inside the callback that received it. */
@@ -61,7 +61,7 @@ export async function openDatabase(driver: SqlDriver): Promise<Database> {
     return result;
   }
 
-  async function runTracedQuery<T>(query: Query<T>, tableNames: Set<string>) {
+  async function runTracedQuery<T>(query: Query<T>, tableNames: Set<string>): Promise<QueryRun<T>> {
     const startMs = Date.now();
     let fingerprint = '';
     const result = await query(
@@ -76,7 +76,7 @@ export async function openDatabase(driver: SqlDriver): Promise<Database> {
   }
 
   function observe<T>(query: Query<T>, observer: Observer<T>) {
-    const liveQuery: LiveQuery<T> = new LiveQuery<T>(
+    const liveQuery: LiveQuery<T> = new LiveQuery(
       (tableNames, onStart) =>
         mutex.runExclusive(() => {
           onStart();
