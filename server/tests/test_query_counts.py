@@ -34,14 +34,19 @@ def record_statements():
 def test_query_count_does_not_grow_with_rows(admin, site, records, create_client, path_template):
     sync_cursor = admin.get(f"/sites/{site['id']}/tree").json()["syncCursor"]
     path = path_template.format(
-        site_id=site["id"], point_id=records.point["id"], sync_cursor=sync_cursor, nil_id=UUID(int=0)
+        site_id=site["id"],
+        point_id=records.point["id"],
+        sync_cursor=sync_cursor,
+        nil_id=UUID(int=0),
     )
 
     def add_rows_and_count_queries(repeat_count):
         for _ in range(repeat_count):
             create_client("technician", [site["id"]])
             create_site_records(admin, site)
-            create_record(admin, "/readings", build_reading(records.point, findings=[build_finding()]))
+            create_record(
+                admin, "/readings", build_reading(records.point, findings=[build_finding()])
+            )
         with record_statements() as statements:
             admin.get(path).raise_for_status()
         return len(statements)

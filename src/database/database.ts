@@ -61,7 +61,10 @@ export async function openDatabase(driver: SqlDriver): Promise<Database> {
     return result;
   }
 
-  async function runTracedQuery<T>(query: Query<T>, tableNames: Set<string>): Promise<QueryRun<T>> {
+  async function runTracedQuery<T>(
+    query: Query<T>,
+    tableNames: Set<string>,
+  ): Promise<QueryRun<T>> {
     const startMs = Date.now();
     let fingerprint = '';
     const result = await query(

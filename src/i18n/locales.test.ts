@@ -5,11 +5,15 @@ import {es} from './locales/es';
 function flattenStrings(value, key = '') {
   return typeof value === 'string'
     ? [[key, value]]
-    : Object.entries(value).flatMap(([name, child]) => flattenStrings(child, `${key}.${name}`));
+    : Object.entries(value).flatMap(([name, child]) =>
+        flattenStrings(child, `${key}.${name}`),
+      );
 }
 
 function listKeys(locale) {
-  return flattenStrings(locale).map(([key]) => key).sort();
+  return flattenStrings(locale)
+    .map(([key]) => key)
+    .sort();
 }
 
 function getPlaceholders(locale) {
