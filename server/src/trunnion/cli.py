@@ -82,6 +82,8 @@ def serve(
         access_log=False,
         # On a busy machine a worker needs more than the default 5 s to import the application.
         timeout_worker_healthcheck=60,
+        # Longer than the idle timeout of proxies and clients, so that none reuses a closed socket.
+        timeout_keep_alive=75,
     )
 
 
