@@ -53,6 +53,14 @@ function NoSitePlaceholder() {
   );
 }
 
+export function SitePlaceholder({
+  isLoading,
+}: {
+  isLoading: boolean;
+}): ReactElement {
+  return isLoading ? <FirstLoadPlaceholder /> : <NoSitePlaceholder />;
+}
+
 interface Props {
   /** Shown while there is no site to show. */
   header: ReactNode;
@@ -67,7 +75,7 @@ export function SiteScreen({header, children}: Props): ReactElement {
   }
   return (
     <ScreenLayout header={header}>
-      {isLoading ? <FirstLoadPlaceholder /> : <NoSitePlaceholder />}
+      <SitePlaceholder isLoading={isLoading} />
     </ScreenLayout>
   );
 }

@@ -1,7 +1,7 @@
 /** Controls of the UI kit, bound to a field of the enclosing react-final-form form. */
 import identity from 'lodash/identity';
-import type {ReactElement} from 'react';
-import {useField} from 'react-final-form';
+import {useLayoutEffect, type ReactElement} from 'react';
+import {useField, useForm} from 'react-final-form';
 import {useTranslation} from 'react-i18next';
 import {
   FieldFrame,
@@ -25,6 +25,9 @@ export function useBoundField<T>(
   name: string,
   validate?: (value: T) => string | undefined,
 ): BoundField<T> {
+  const form = useForm();
+  // `useField` resets a field that is not registered yet, which loses the value of a remounted one.
+  useLayoutEffect(() => form.registerField(name, () => {}, {}), [form, name]);
   const {input, meta} = useField(name, {
     validate,
     parse: identity,
