@@ -35,7 +35,11 @@ export function createAppStore(storage: Storage): {
   const store = configureStore({
     reducer,
     middleware: getDefaultMiddleware =>
-      getDefaultMiddleware({serializableCheck: {ignoredActions: [PERSIST]}}),
+      // The state is tiny, so a slow check only shows that the machine is busy.
+      getDefaultMiddleware({
+        immutableCheck: {warnAfter: Infinity},
+        serializableCheck: {ignoredActions: [PERSIST], warnAfter: Infinity},
+      }),
   });
   return {store, persistor: persistStore(store)};
 }

@@ -1,5 +1,6 @@
 import {fireEvent, render, screen} from '@testing-library/react-native';
 import {Form} from 'react-final-form';
+import '../../../i18n';
 import {FormTextField} from './fields';
 
 const INITIAL_VALUES = {name: 'Pump'};
