@@ -1,5 +1,6 @@
 """The FastAPI application."""
 
+import gc
 from collections.abc import AsyncIterator
 from contextlib import asynccontextmanager
 from importlib.metadata import version
@@ -50,4 +51,7 @@ def create_served_app() -> FastAPI:
     configure_logging(settings.log_level)
     # Binding tasks on first use would race between the threads that enqueue them.
     celery_app.finalize()
+    # At the defaults, collecting garbage takes half the time of a response with 10,000 rows.
+    gc.freeze()
+    gc.set_threshold(50_000)
     return create_app(settings)

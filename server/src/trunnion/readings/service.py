@@ -3,7 +3,7 @@ from uuid import UUID
 from sqlalchemy import select, tuple_
 from sqlalchemy.ext.asyncio import AsyncSession
 
-from trunnion.auth.permissions import require_role
+from trunnion.auth.permissions import require_role, require_site_member
 from trunnion.errors import InvalidFieldError
 from trunnion.findings.models import Finding
 from trunnion.findings.schemas import FindingData
@@ -25,9 +25,8 @@ def create_findings(findings: list[FindingData]) -> list[Finding]:
     return [Finding(**dict(finding), sort_index=index) for index, finding in enumerate(findings)]
 
 
-async def create_reading(writer: RecordWriter, body: ReadingCreate) -> Reading:
-    if existing_reading := await writer.begin_create(Reading, body):
-        return existing_reading
+async def validate_references(writer: RecordWriter, body: ReadingCreate) -> None:
+    require_site_member(writer.user, body.site_id)
     point = await writer.get_reference(Point, body.point_id, body.site_id, "pointId")
     if body.technique != point.technique:
         message = f"technique {body.technique} differs from the point's {point.technique}"
@@ -43,8 +42,14 @@ async def create_reading(writer: RecordWriter, body: ReadingCreate) -> Reading:
             "photoKey": (body.photo_key, MediaKind.PHOTO),
         },
     )
+
+
+async def create_reading(writer: RecordWriter, body: ReadingCreate) -> Reading:
+    # What is validated never changes, so the site's lock is taken afterwards and held briefly.
+    await validate_references(writer, body)
     values = dict(body) | {"findings": create_findings(body.findings)}
-    return writer.insert_record(Reading(**values, user_id=writer.user.id))
+    reading = Reading(**values, user_id=writer.user.id)
+    return await writer.begin_create(Reading, body) or writer.insert_record(reading)
 
 
 async def update_reading(writer: RecordWriter, reading_id: UUID, changes: ReadingUpdate) -> Reading:
