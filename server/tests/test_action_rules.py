@@ -52,6 +52,18 @@ def test_analyst_closes_an_action(analyst, action_path):
     assert analyst.patch(action_path, json=CLOSING).json()["status"] == "closed"
 
 
+def test_new_action_keeps_an_assignee_of_the_site(technician, analyst, records):
+    body = build_action(records.asset, assigneeId=str(analyst.user.id))
+
+    assert create_record(technician, "/actions", body)["assigneeId"] == body["assigneeId"]
+
+
+def test_new_action_for_a_non_member_is_stored_unassigned(technician, other_admin, records):
+    body = build_action(records.asset, assigneeId=str(other_admin.user.id))
+
+    assert create_record(technician, "/actions", body)["assigneeId"] is None
+
+
 def test_later_edit_replaces_an_earlier_edit(technician, analyst, action_path):
     technician.patch(action_path, json={"title": "Earlier", "updatedAt": EARLIER})
 

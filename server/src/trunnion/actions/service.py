@@ -14,6 +14,11 @@ from trunnion.users.models import User
 from trunnion.users.schemas import Role
 
 
+async def is_site_member(writer: RecordWriter, user_id: UUID, site_id: UUID) -> bool:
+    user = await writer.session.get(User, user_id)
+    return user is not None and site_id in user.site_ids
+
+
 async def validate_references(
     writer: RecordWriter, values: Mapping[str, Any], site_id: UUID
 ) -> None:
@@ -21,11 +26,6 @@ async def validate_references(
         await require_asset(writer, asset_id, site_id)
     if point_id := values.get("point_id"):
         await writer.get_reference(Point, point_id, site_id, "pointId")
-    if assignee_id := values.get("assignee_id"):
-        assignee = await writer.session.get(User, assignee_id)
-        if assignee is None or site_id not in assignee.site_ids:
-            message = f"assigneeId {assignee_id} is not a member of site {site_id}"
-            raise NotFoundError(message, "assigneeId")
 
 
 def validate_closed_at(action: Action) -> None:
@@ -41,6 +41,9 @@ async def create_action(writer: RecordWriter, body: ActionCreate) -> Action:
     await validate_references(writer, dict(body), body.site_id)
     action = Action(**dict(body), created_by=writer.user.id)
     validate_closed_at(action)
+    # The assignee can leave the site while the phone is offline. A refusal would lose the action.
+    if body.assignee_id and not await is_site_member(writer, body.assignee_id, body.site_id):
+        action.assignee_id = None
     return writer.insert_record(action)
 
 
@@ -55,6 +58,10 @@ async def update_action(writer: RecordWriter, action_id: UUID, changes: ActionUp
     if involves_closed and changes.keys() & {"status", "closed_at", "closing_note"}:
         require_role(writer.user, Role.ANALYST, "closing or reopening an action")
     await validate_references(writer, changes, action.site_id)
+    assignee_id = changes.get("assignee_id")
+    if assignee_id and not await is_site_member(writer, assignee_id, action.site_id):
+        message = f"assigneeId {assignee_id} is not a member of site {action.site_id}"
+        raise NotFoundError(message, "assigneeId")
     writer.apply_changes(action, changes)
     validate_closed_at(action)
     return action
