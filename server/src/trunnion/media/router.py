@@ -1,6 +1,7 @@
 from typing import Annotated
 from uuid import UUID
 
+import structlog
 from fastapi import APIRouter, Form, Response, UploadFile
 
 from trunnion.auth.dependencies import CurrentUser
@@ -13,6 +14,7 @@ from trunnion.media.schemas import MediaKind, MediaRead
 from trunnion.media.storage import get_media_path, read_file
 from trunnion.settings import AppSettings
 
+logger = structlog.get_logger(__name__)
 router = APIRouter(prefix="/media", tags=["media"])
 
 
@@ -41,7 +43,12 @@ async def download_media(
     media = await session.get(Media, key)
     if media is None or media.site_id not in user.site_ids:
         raise NotFoundError(f"media {key} was not found", "key")
+    try:
+        content = await read_file(get_media_path(settings.media_directory, key))
+    except FileNotFoundError as error:
+        logger.error("media_file_missing", media_key=str(key))
+        raise NotFoundError(f"the file of media {key} is missing", "key") from error
     return Response(
-        await read_file(get_media_path(settings.media_directory, key)),
+        content,
         media_type="image/jpeg" if media.kind == MediaKind.PHOTO else "application/octet-stream",
     )

@@ -2,6 +2,7 @@ from collections.abc import Mapping
 from pathlib import Path
 from uuid import UUID
 
+import aiofiles.os
 from sqlalchemy import select
 from sqlalchemy.dialects.postgresql import insert
 from sqlalchemy.ext.asyncio import AsyncSession
@@ -28,7 +29,8 @@ def detect_media_kind(content: bytes) -> MediaKind:
 async def store_media(
     session: AsyncSession, media_directory: Path, site_id: UUID, key: UUID, content: bytes
 ) -> Media:
-    """Store `content` under `key`, unless an earlier upload has done so."""
+    """Store `content` under `key`. A repeat only replaces a file that is missing."""
+    path = get_media_path(media_directory, key)
     media = await session.scalar(
         insert(Media)
         .values(key=key, site_id=site_id, kind=detect_media_kind(content), size_bytes=len(content))
@@ -36,11 +38,13 @@ async def store_media(
         .returning(Media)
     )
     if media is not None:
-        await write_file_atomically(get_media_path(media_directory, key), content)
+        await write_file_atomically(path, content)
         return media
     existing_media = await session.get_one(Media, key)
     if existing_media.site_id != site_id:
         raise ConflictError("id_in_use", f"id {key} is used by another site", "id")
+    if not await aiofiles.os.path.exists(path):
+        await write_file_atomically(path, content)
     return existing_media
 
 

@@ -13,6 +13,14 @@ def get_media_path(media_directory: Path, key: UUID) -> Path:
     return media_directory / "v1" / key.hex[:2] / str(key)
 
 
+def sync_directory(directory: Path) -> None:
+    descriptor = os.open(directory, os.O_RDONLY)
+    try:
+        os.fsync(descriptor)
+    finally:
+        os.close(descriptor)
+
+
 async def write_file_atomically(path: Path, content: bytes) -> None:
     await aiofiles.os.makedirs(path.parent, exist_ok=True)
     temporary_path = path.with_name(f"{uuid4()}.tmp")
@@ -21,6 +29,8 @@ async def write_file_atomically(path: Path, content: bytes) -> None:
         await file.flush()
         await run_in_threadpool(os.fsync, file.fileno())
     await aiofiles.os.replace(temporary_path, path)
+    # Otherwise a power cut can undo the rename after the file's row has committed.
+    await run_in_threadpool(sync_directory, path.parent)
 
 
 async def read_file(path: Path) -> bytes:
