@@ -45,6 +45,13 @@ def test_invalid_text_is_refused(admin, records, title, cause):
     assert_refusal(post_text(admin, "/actions", content), 422, "title", cause)
 
 
+@pytest.mark.parametrize("time", ["1970-01-01T00:00:00+14:00", "2999-12-31T23:00:00-12:00"])
+def test_time_outside_the_supported_years_in_utc_is_refused(admin, site, time):
+    response = admin.post("/nodes", json=build_asset(site, createdAt=time))
+
+    assert_refusal(response, 422, "createdAt", "1970 to 2999")
+
+
 def test_nul_in_credentials_is_refused(anonymous):
     response = anonymous.post("/auth/login", json={"email": "a\0@example.com", "password": "x"})
 

@@ -4,7 +4,7 @@ from datetime import date, datetime, time, timedelta
 from typing import Annotated, Self
 from zoneinfo import ZoneInfo
 
-from pydantic import Field, WithJsonSchema, model_validator
+from pydantic import BeforeValidator, Field, WithJsonSchema, model_validator
 from sqlalchemy import ColumnElement, SQLColumnExpression, and_
 
 from trunnion.i18n import Language, Translator
@@ -12,16 +12,29 @@ from trunnion.points.schemas import Technique
 from trunnion.schemas import MAX_YEAR, MIN_YEAR, Schema
 from trunnion.units import CONVERTIBLE_UNITS, DisplayUnit, TemperatureUnit, VelocityUnit
 
+MAX_TIME_ZONE_LENGTH = 64
+
+
+def validate_time_zone_length(name: object) -> object:
+    """`ZoneInfo` raises RecursionError for a name with hundreds of segments."""
+    if isinstance(name, str) and len(name) > MAX_TIME_ZONE_LENGTH:
+        raise ValueError(f"name must have at most {MAX_TIME_ZONE_LENGTH} characters")
+    return name
+
+
 Day = Annotated[date, Field(ge=date(MIN_YEAR, 1, 1), le=date(MAX_YEAR, 12, 31))]
+TimeZone = Annotated[
+    ZoneInfo,
+    BeforeValidator(validate_time_zone_length),
+    WithJsonSchema({"type": "string", "examples": ["Europe/Berlin"]}),
+]
 
 
 class Presentation(Schema):
     language: Language
     velocity_unit: VelocityUnit
     temperature_unit: TemperatureUnit
-    time_zone: Annotated[
-        ZoneInfo, WithJsonSchema({"type": "string", "examples": ["Europe/Berlin"]})
-    ]
+    time_zone: TimeZone
 
     @property
     def translator(self) -> Translator:

@@ -26,6 +26,8 @@ SCHEMA_CONFIG = ConfigDict(
 
 MIN_YEAR = 1970
 MAX_YEAR = 2999
+MIN_TIMESTAMP = datetime(MIN_YEAR, 1, 1, tzinfo=UTC)
+END_TIMESTAMP = datetime(MAX_YEAR + 1, 1, 1, tzinfo=UTC)
 MAX_MAGNITUDE = 1e9
 
 
@@ -40,8 +42,8 @@ def reject_nul(text: str) -> str:
 
 
 def normalize_timestamp(timestamp: datetime) -> datetime:
-    if not MIN_YEAR <= timestamp.year <= MAX_YEAR:
-        raise ValueError(f"year {timestamp.year} is outside {MIN_YEAR} to {MAX_YEAR}")
+    if not MIN_TIMESTAMP <= timestamp < END_TIMESTAMP:
+        raise ValueError(f"{timestamp} is outside the years {MIN_YEAR} to {MAX_YEAR} in UTC")
     return timestamp.astimezone(UTC).replace(microsecond=timestamp.microsecond // 1000 * 1000)
 
 

@@ -113,7 +113,10 @@ def test_large_export_is_a_zip_archive(admin, records, monkeypatch):
     assert archive.namelist() == ["mill-readings-2026-03-31.csv"]
 
 
-@pytest.mark.parametrize("overrides", [{"startDate": "2026-04-01"}, {"timeZone": "Mars/Base"}])
+@pytest.mark.parametrize(
+    "overrides",
+    [{"startDate": "2026-04-01"}, {"timeZone": "Mars/Base"}, {"timeZone": "a/" * 3000 + "b"}],
+)
 def test_invalid_period_returns_422(admin, site, overrides):
     body = build_export("readings", **overrides)
 
