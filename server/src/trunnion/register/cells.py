@@ -67,19 +67,24 @@ def is_placeholder(column: Column, cell: Cell) -> bool:
     return column not in (Column.ASSET, Column.POINT) and str(cell).lower() in PLACEHOLDERS
 
 
-def validate_value(adapter: TypeAdapter[Any], value: Cell) -> Any:
+def validate_value(adapter: TypeAdapter[Any], value: Cell, column: Column | None = None) -> Any:
     try:
         return adapter.validate_python(value)
     except ValidationError as error:
         details = error.errors()[0]
         code = PROBLEM_CODES_BY_ERROR_TYPE.get(details["type"], ProblemCode.NOT_A_NUMBER)
         limit = next(iter(details.get("ctx", {}).values()), "")
-        raise RegisterError(code, value=format_cell(value), limit=format_cell(limit)) from error
+        raise RegisterError(
+            code, column, value=format_cell(value), limit=format_cell(limit)
+        ) from error
 
 
 @lru_cache(CACHE_SIZE)
 def parse_cell(column: Column, cell: Cell, decimal_separator: str | None) -> Any:
     if column in NUMBER_ADAPTERS:
+        # A speed such as `1.480` is rarely 1.48, whichever separator the other numbers use.
+        if column == Column.RPM and decimal_separator and decimal_separator in str(cell):
+            decimal_separator = None
         number = parse_number(cell, decimal_separator) if isinstance(cell, str) else cell
         return validate_value(NUMBER_ADAPTERS[column], number)
     text = format_cell(cell)

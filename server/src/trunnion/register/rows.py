@@ -13,6 +13,7 @@ from trunnion.register.cells import (
     format_cell,
     is_placeholder,
     parse_cell,
+    validate_value,
 )
 from trunnion.register.keywords import COLUMNS, UNITS
 from trunnion.register.numbers import find_decimal_separator
@@ -74,7 +75,9 @@ def convert_to_stored_unit(values: Values) -> None:
             )
         if symbol != STORED_UNITS[technique]:
             for column in values.keys() & LIMIT_COLUMNS:
-                values[column] = CONVERTIBLE_UNITS[symbol].convert_to_stored(values[column])
+                limit = CONVERTIBLE_UNITS[symbol].convert_to_stored(values[column])
+                # A stored limit outside the API's range would fail every download of the tree.
+                values[column] = validate_value(NUMBER_ADAPTERS[column], limit, column)
     values[Column.UNIT] = STORED_UNITS[technique]
 
 
