@@ -130,10 +130,13 @@ def test_values_use_the_units_of_the_user(add_asset, create_report):
     assert "0.500 in/s RMS" in get_text(create_report(velocityUnit="in/s").pages[0])
 
 
-def test_rounded_value_does_not_contradict_its_status(add_asset, create_report):
-    add_asset(overall=7.098)
+@pytest.mark.parametrize(("overall", "expected_text"), [(7.098, "7.098"), (7.095, "7.09")])
+def test_rounded_value_does_not_contradict_its_status(
+    add_asset, create_report, overall, expected_text
+):
+    add_asset(overall=overall)
 
-    assert "7.098 mm/s" in get_text(create_report().pages[0])
+    assert f"{expected_text} mm/s" in get_text(create_report().pages[0])
 
 
 def test_markup_and_accents_in_a_name_stay_text(add_asset, create_report):
@@ -153,6 +156,24 @@ def test_summary_stays_on_one_page_with_the_longest_texts(admin, add_asset, crea
     assert report.get_destination_page_number(report.outline[1]) == 1
 
 
+def test_line_breaks_in_a_title_become_spaces(admin, add_asset, create_report):
+    title = "Check" + "\n" * 110 + "seal"
+    create_record(admin, "/actions", build_action(add_asset(overall=9), title=title))
+
+    assert "Check seal" in get_text(create_report().pages[1])
+
+
+@pytest.mark.parametrize(
+    ("closed_at", "expected_count"), [("2026-03-31T23:00:00Z", 0), ("2026-04-01T00:00:00Z", 1)]
+)
+def test_open_actions_are_counted_at_the_end_of_the_period(
+    admin, add_asset, create_report, closed_at, expected_count
+):
+    create_record(admin, "/actions", build_action(add_asset(), status="closed", closedAt=closed_at))
+
+    assert f"{expected_count} Open actions" in get_text(create_report().pages[0])
+
+
 def test_route_compliance_is_the_share_of_due_measurements(admin, records, create_report):
     route = create_record(admin, "/routes", build_route(records.point, name="Fortnight"))
     finished_run = build_route_run(route, finishedAt="2026-03-02T08:00:00Z")
@@ -168,6 +189,19 @@ def test_spectrum_is_drawn_from_its_file(admin, site, add_asset, create_report):
     add_asset(overall=9, spectrumKey=upload_media(admin, site, content).json()["key"])
 
     assert "Spectrum of Mar 1, 2026" in get_text(create_report().pages[1])
+
+
+@pytest.mark.parametrize(
+    ("resolution_hz", "velocities"), [(2.5, []), (0, [1, 2]), (2.5, [1, float("nan")])]
+)
+def test_damaged_spectrum_is_left_out(
+    admin, site, add_asset, create_report, resolution_hz, velocities
+):
+    count = len(velocities)
+    content = struct.pack(f"<4sIId{count}f", b"TRSP", 1, count, resolution_hz, *velocities)
+    add_asset(overall=9, spectrumKey=upload_media(admin, site, content).json()["key"])
+
+    assert "Spectrum of" not in get_text(create_report().pages[1])
 
 
 def test_photo_of_an_action_is_included(admin, site, add_asset, create_report):

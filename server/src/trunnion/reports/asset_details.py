@@ -1,6 +1,7 @@
 """The trends, spectrum and photos of one asset's section."""
 
 import io
+import math
 import struct
 from dataclasses import dataclass
 from datetime import datetime
@@ -71,6 +72,17 @@ async def load_trend(
     return Trend(condition, [(time, value) for time, value in rows if value is not None])
 
 
+def parse_spectrum(content: bytes) -> tuple[float, tuple[float, ...]]:
+    """Return the resolution in Hz and the velocities."""
+    _, _, value_count, resolution_hz = SPECTRUM_HEADER.unpack_from(content)
+    velocities = struct.unpack_from(f"<{value_count}f", content, SPECTRUM_HEADER.size)
+    if value_count < 2 or not 0 < resolution_hz < math.inf:
+        raise ValueError(f"{value_count} values at {resolution_hz} Hz span no frequency range")
+    if not all(0 <= velocity < math.inf for velocity in velocities):
+        raise ValueError("a velocity is negative or not finite")
+    return resolution_hz, velocities
+
+
 def load_spectrum(media_directory: Path, condition: AssetCondition) -> Spectrum | None:
     """Return the latest spectrum of the worst point that has a readable one."""
     for point in condition.attention_points + condition.points:
@@ -78,10 +90,11 @@ def load_spectrum(media_directory: Path, condition: AssetCondition) -> Spectrum 
             continue
         try:
             content = get_media_path(media_directory, point.reading.spectrum_key).read_bytes()
-            _, _, value_count, resolution_hz = SPECTRUM_HEADER.unpack_from(content)
-            velocities = struct.unpack_from(f"<{value_count}f", content, SPECTRUM_HEADER.size)
-        except (OSError, struct.error) as error:
-            logger.warning("spectrum_unreadable", reading_id=point.reading.id, cause=str(error))
+            resolution_hz, velocities = parse_spectrum(content)
+        except (OSError, ValueError, struct.error) as error:
+            logger.warning(
+                "spectrum_unreadable", reading_id=str(point.reading.id), cause=str(error)
+            )
             continue
         return Spectrum(point, point.reading, resolution_hz, velocities)
     return None
@@ -117,7 +130,7 @@ async def load_photos(
         try:
             photos.append(Photo(create_thumbnail(get_media_path(media_directory, key)), caption))
         except (OSError, Image.DecompressionBombError) as error:
-            logger.warning("photo_unreadable", media_key=key, cause=str(error))
+            logger.warning("photo_unreadable", media_key=str(key), cause=str(error))
     return photos
 
 

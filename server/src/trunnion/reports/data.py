@@ -9,7 +9,7 @@ from sqlalchemy import and_, func, select
 from sqlalchemy.ext.asyncio import AsyncSession
 
 from trunnion.actions.models import Action
-from trunnion.actions.schemas import ActionStatus, Priority
+from trunnion.actions.schemas import Priority
 from trunnion.exports.actions import select_period_actions
 from trunnion.findings.models import Finding
 from trunnion.points.models import Point
@@ -60,13 +60,12 @@ class PointCondition:
 
 @dataclass
 class ReportAction:
+    """`is_open` is the state at the end of the period."""
+
     action: Action
     asset_name: str
     assignee_name: str | None
-
-    @property
-    def is_open(self) -> bool:
-        return self.action.status != ActionStatus.CLOSED
+    is_open: bool
 
 
 @dataclass
@@ -129,7 +128,12 @@ async def load_site_condition(
     action_rows = await session.execute(select_period_actions(tree.assets, request))
     actions = sorted(
         (
-            ReportAction(action, asset_names[action.asset_id], assignee_name)
+            ReportAction(
+                action,
+                asset_names[action.asset_id],
+                assignee_name,
+                is_open=action.closed_at is None or action.closed_at >= request.end_time,
+            )
             for action, _, assignee_name in action_rows
         ),
         key=get_action_order,

@@ -21,8 +21,11 @@ TableCell = Flowable | Sequence[Flowable] | str
 
 
 def create_text(text: str, style: ParagraphStyle = theme.BODY) -> Paragraph:
-    """The only place that creates a `Paragraph`, which would read unescaped text as markup."""
-    return Paragraph(escape(text).replace("\n", "<br/>"), style)
+    """The only place that creates a `Paragraph`, which would read unescaped text as markup.
+
+    Line breaks become spaces, because a table row cannot be taller than a page.
+    """
+    return Paragraph(escape(text), style)
 
 
 def join_parts(*parts: str | None) -> str:

@@ -77,7 +77,8 @@ class ReportWording:
             decimals < MAX_DECIMALS and get_reading_status(round(value, decimals), limits) != status
         ):
             decimals += 1
-        return self.translator.format_number(value, decimals)
+        # Babel rounds a tie such as 7.095 differently from `round`.
+        return self.translator.format_number(round(value, decimals), decimals)
 
     def format_reading(self, condition: PointCondition) -> str:
         reading = condition.reading
