@@ -16,6 +16,7 @@ import {SYNC_SCREENS} from './groups/sync';
 import {TRANSFER_SCREENS} from './groups/transfer';
 import {TabNavigator} from './TabNavigator';
 import type {RootStackParamList} from './types';
+import {useStackOptions} from './useStackOptions';
 
 const Stack = createNativeStackNavigator<RootStackParamList>();
 
@@ -40,13 +41,14 @@ export function SignedInNavigator({
   user: User;
 }): ReactElement {
   const session = useOpenSession(serverUrl, user.id);
+  const stackOptions = useStackOptions();
   if (session === null) {
     return <ScreenLayout />;
   }
   return (
     <SessionContext value={session}>
       <UserContext value={user}>
-        <Stack.Navigator screenOptions={{headerShown: false}}>
+        <Stack.Navigator screenOptions={stackOptions}>
           <Stack.Screen name="Tabs" component={TabNavigator} />
           {SCREENS.map(([name, component]) => (
             <Stack.Screen key={name} name={name} component={component} />

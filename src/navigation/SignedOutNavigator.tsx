@@ -5,6 +5,7 @@ import {
 import type {ReactElement} from 'react';
 import {SignInCodeScreen} from '../screens/auth/SignInCodeScreen';
 import {SignInScreen} from '../screens/auth/SignInScreen';
+import {useStackOptions} from './useStackOptions';
 
 export type SignedOutParamList = {
   SignIn: undefined;
@@ -19,7 +20,7 @@ const Stack = createNativeStackNavigator<SignedOutParamList>();
 
 export function SignedOutNavigator(): ReactElement {
   return (
-    <Stack.Navigator screenOptions={{headerShown: false}}>
+    <Stack.Navigator screenOptions={useStackOptions()}>
       <Stack.Screen name="SignIn" component={SignInScreen} />
       <Stack.Screen name="SignInCode" component={SignInCodeScreen} />
     </Stack.Navigator>

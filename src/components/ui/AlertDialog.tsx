@@ -7,8 +7,10 @@ import {
   type ReactNode,
 } from 'react';
 import {useTranslation} from 'react-i18next';
-import {KeyboardAvoidingView, Modal, ScrollView} from 'react-native';
+import {KeyboardAvoidingView, ScrollView} from 'react-native';
+import {useSafeAreaInsets} from 'react-native-safe-area-context';
 import {createThemedStyles, SPACING} from '../../theme';
+import {AppModal} from './AppModal';
 import {AppText} from './AppText';
 import {Button} from './Button';
 import {Row} from './Stack';
@@ -36,17 +38,17 @@ interface Props extends Confirmation {
 export function AlertDialog(props: Props): ReactElement {
   const {t} = useTranslation();
   const styles = useStyles();
+  const insets = useSafeAreaInsets();
+  const verticalPadding = {
+    paddingTop: insets.top + SPACING.xl,
+    paddingBottom: insets.bottom + SPACING.xl,
+  };
   return (
-    <Modal
-      transparent
-      statusBarTranslucent
-      navigationBarTranslucent
-      animationType="fade"
-      onRequestClose={props.onCancel}>
+    <AppModal transparent onRequestClose={props.onCancel}>
       <KeyboardAvoidingView behavior="padding" style={styles.scrim}>
         <ScrollView
           keyboardShouldPersistTaps="handled"
-          contentContainerStyle={styles.content}>
+          contentContainerStyle={[styles.content, verticalPadding]}>
           <Surface
             role="alertdialog"
             aria-label={props.title}
@@ -76,7 +78,7 @@ export function AlertDialog(props: Props): ReactElement {
           </Surface>
         </ScrollView>
       </KeyboardAvoidingView>
-    </Modal>
+    </AppModal>
   );
 }
 
@@ -127,7 +129,11 @@ export function useConfirmation(): RequestConfirmation {
 
 const useStyles = createThemedStyles(colors => ({
   scrim: {flex: 1, backgroundColor: colors.scrim},
-  content: {flexGrow: 1, justifyContent: 'center', padding: SPACING.xl},
+  content: {
+    flexGrow: 1,
+    justifyContent: 'center',
+    paddingHorizontal: SPACING.xl,
+  },
   dialog: {
     width: '100%',
     maxWidth: 420,

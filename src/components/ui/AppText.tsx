@@ -6,6 +6,7 @@ import {
   type ColorName,
   type TextVariant,
 } from '../../theme';
+import {MAX_TEXT_SCALE} from './textScale';
 
 // Display sizes are already large, and at 200 % a value would not fit on a line.
 const MAX_SCALES: Partial<Record<TextVariant, number>> = {
@@ -29,7 +30,7 @@ export function AppText({
   const {colors} = useTheme();
   return (
     <Text
-      maxFontSizeMultiplier={MAX_SCALES[variant] ?? 2}
+      maxFontSizeMultiplier={MAX_SCALES[variant] ?? MAX_TEXT_SCALE}
       style={[
         TEXT_STYLES[variant],
         {color: colors[color], textAlign: align},

@@ -1,7 +1,7 @@
 import Info from 'lucide-react-native/icons/info';
 import TriangleAlert from 'lucide-react-native/icons/triangle-alert';
-import type {ReactElement, ReactNode} from 'react';
-import {StyleSheet} from 'react-native';
+import {useEffect, type ReactElement, type ReactNode} from 'react';
+import {AccessibilityInfo, StyleSheet} from 'react-native';
 import {RADII, SPACING, useTheme, type Tone} from '../../theme';
 import {AppText} from './AppText';
 import {Icon, type LucideIcon} from './Icon';
@@ -25,6 +25,12 @@ export function Banner({
 }: Props): ReactElement {
   const {colors} = useTheme();
   const isProblem = tone === 'alarm' || tone === 'warning';
+  // Phones do not announce a view for its alert role.
+  useEffect(() => {
+    if (tone === 'alarm') {
+      AccessibilityInfo.announceForAccessibility(title);
+    }
+  }, [tone, title]);
   return (
     <Row
       role={isProblem ? 'alert' : undefined}

@@ -3,6 +3,7 @@ import {ActivityIndicator, StyleSheet} from 'react-native';
 import {RADII, SIZES, SPACING, useTheme, type ColorName} from '../../theme';
 import {AppText} from './AppText';
 import {Icon, type LucideIcon} from './Icon';
+import {TEXT_SCALE} from './textScale';
 import {Touchable} from './Touchable';
 
 const VARIANTS = {
@@ -99,6 +100,6 @@ const styles = StyleSheet.create({
     paddingVertical: SPACING.sm,
     maxWidth: '100%',
   },
-  grow: {flexGrow: 1, flexBasis: 140},
+  grow: {flexGrow: 1, flexBasis: 140 * TEXT_SCALE},
   label: {flexShrink: 1},
 });

@@ -41,7 +41,7 @@ export function FieldFrame({
   );
 }
 
-const styles = StyleSheet.create({frame: {gap: 6}});
+const styles = StyleSheet.create({frame: {gap: 6, paddingVertical: 2}});
 
 export const useFieldBoxStyles = createThemedStyles(colors => ({
   box: {

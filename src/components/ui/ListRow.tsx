@@ -6,6 +6,7 @@ import {StyleSheet, View, type AccessibilityProps} from 'react-native';
 import {SPACING, type ColorName, type Tone} from '../../theme';
 import {AppText} from './AppText';
 import {Icon, IconTile, type LucideIcon} from './Icon';
+import {TEXT_SCALE} from './textScale';
 import {Touchable} from './Touchable';
 
 interface Props extends AccessibilityProps {
@@ -95,5 +96,5 @@ const styles = StyleSheet.create({
     columnGap: SPACING.sm,
     rowGap: SPACING.xs,
   },
-  text: {flexGrow: 1, flexBasis: 96},
+  text: {flexGrow: 1, flexShrink: 1, flexBasis: 96 * TEXT_SCALE},
 });

@@ -1,6 +1,7 @@
 import X from 'lucide-react-native/icons/x';
 import {useEffect, useRef, type ReactElement, type ReactNode} from 'react';
 import {useTranslation} from 'react-i18next';
+import {Keyboard} from 'react-native';
 import ActionSheet, {
   ScrollView,
   type ActionSheetRef,
@@ -10,7 +11,7 @@ import {AppText} from './AppText';
 import {IconButton} from './IconButton';
 import {Row} from './Stack';
 
-/** Closes the sheet. `onClosed` runs afterwards, since iOS shows one modal at a time. */
+/** Closes the sheet. `onClosed` runs once it is unmounted, since iOS shows one modal at a time. */
 export type CloseSheet = (onClosed?: () => void) => void;
 
 interface Props {
@@ -28,23 +29,23 @@ export function ModalSheet({title, onClose, children}: Props): ReactElement {
   const sheet = useRef<ActionSheetRef>(null);
   const afterClose = useRef<(() => void) | undefined>(undefined);
 
-  useEffect(() => sheet.current?.show(), []);
+  useEffect(() => {
+    Keyboard.dismiss();
+    sheet.current?.show();
+  }, []);
+  // The sheet's native modal is still presented during `onClose`, and iOS would present a picker on it.
+  useEffect(() => () => afterClose.current?.(), []);
 
   const closeSheet: CloseSheet = onClosed => {
     afterClose.current = onClosed;
     sheet.current?.hide();
   };
 
-  function handleClose() {
-    onClose();
-    afterClose.current?.();
-  }
-
   return (
     <ActionSheet
       ref={sheet}
       gestureEnabled
-      onClose={handleClose}
+      onClose={onClose}
       overlayColor={colors.scrim}
       defaultOverlayOpacity={1}
       containerStyle={styles.sheet}

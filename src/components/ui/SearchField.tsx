@@ -15,6 +15,7 @@ import {
 } from '../../theme';
 import {Icon} from './Icon';
 import {IconButton} from './IconButton';
+import {MAX_TEXT_SCALE} from './textScale';
 
 interface Props {
   placeholder: string;
@@ -40,6 +41,7 @@ export function SearchField({
         role="searchbox"
         aria-label={placeholder}
         placeholder={placeholder}
+        maxFontSizeMultiplier={MAX_TEXT_SCALE}
         placeholderTextColor={colors.textSecondary}
         autoCapitalize="none"
         autoCorrect={false}

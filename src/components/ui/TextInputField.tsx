@@ -12,6 +12,7 @@ import {
 } from './FieldFrame';
 import {Icon, type LucideIcon} from './Icon';
 import {IconButton} from './IconButton';
+import {MAX_TEXT_SCALE} from './textScale';
 
 export * from './FieldFrame';
 
@@ -66,6 +67,7 @@ export function TextInputField({
         {icon && <Icon icon={icon} />}
         <TextInput
           aria-label={label}
+          maxFontSizeMultiplier={MAX_TEXT_SCALE}
           placeholderTextColor={colors.textSecondary}
           secureTextEntry={secureTextEntry && !isRevealed}
           style={[styles.input, inputProps.multiline && styles.multiline]}

@@ -1,5 +1,6 @@
 export * from './AlertDialog';
 export * from './AppBar';
+export * from './AppModal';
 export * from './AppText';
 export * from './Badge';
 export * from './Banner';
@@ -29,4 +30,6 @@ export * from './StatusBadge';
 export * from './Surface';
 export * from './SwitchRow';
 export * from './TextInputField';
+export * from './textScale';
 export * from './Touchable';
+export * from './useReducedMotion';

@@ -1,6 +1,6 @@
 import {Children, type ReactElement, type ReactNode} from 'react';
 import {StyleSheet, View} from 'react-native';
-import {Row} from '../../../components/ui';
+import {Row, TEXT_SCALE} from '../../../components/ui';
 
 /** Short fields, two to a row where they fit. */
 export function FieldGrid({children}: {children: ReactNode}): ReactElement {
@@ -15,5 +15,9 @@ export function FieldGrid({children}: {children: ReactNode}): ReactElement {
 
 const styles = StyleSheet.create({
   grid: {alignItems: 'flex-start'},
-  cell: {flexGrow: 1, flexBasis: '40%', minWidth: 140},
+  cell: {
+    flexGrow: 1,
+    flexBasis: TEXT_SCALE > 1.3 ? '100%' : '40%',
+    minWidth: 140,
+  },
 });

@@ -9,6 +9,7 @@ import {
   Row,
   STATUS_APPEARANCES,
   Surface,
+  TEXT_SCALE,
   Touchable,
   type LucideIcon,
 } from '../../../components/ui';
@@ -54,7 +55,7 @@ export function CountTiles({
   const openActions = useLiveQuery(listOpenActions, siteId).data ?? [];
   const counts = countPointsByStatus(tree.points);
   return (
-    <Row gap="sm" style={styles.tiles}>
+    <Row wrap gap="sm" style={styles.tiles}>
       {(['alarm', 'warning'] as const).map(status => (
         <CountTile
           key={status}
@@ -79,7 +80,7 @@ export function CountTiles({
 
 const styles = StyleSheet.create({
   tiles: {alignItems: 'stretch'},
-  target: {flex: 1},
-  tile: {flex: 1, padding: SPACING.md, gap: SPACING.sm},
+  target: {flexGrow: 1, flexBasis: 80 * TEXT_SCALE},
+  tile: {flexGrow: 1, padding: SPACING.md, gap: SPACING.sm},
   top: {justifyContent: 'space-between'},
 });

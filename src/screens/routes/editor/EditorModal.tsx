@@ -1,7 +1,6 @@
 import type {ReactElement, ReactNode} from 'react';
 import {useTranslation} from 'react-i18next';
-import {Modal} from 'react-native';
-import {AppBar, Button, ScreenLayout} from '../../../components/ui';
+import {AppBar, AppModal, Button, ScreenLayout} from '../../../components/ui';
 import type {TreePoint} from '../../../domain/tree';
 
 /** An editor changes the form's value at once, so closing it loses nothing. */
@@ -25,11 +24,7 @@ interface Props {
 export function EditorModal(props: Props): ReactElement {
   const {t} = useTranslation();
   return (
-    <Modal
-      statusBarTranslucent
-      navigationBarTranslucent
-      animationType="fade"
-      onRequestClose={props.onClose}>
+    <AppModal onRequestClose={props.onClose}>
       <ScreenLayout
         isScrollable={false}
         header={
@@ -47,6 +42,6 @@ export function EditorModal(props: Props): ReactElement {
         }>
         {props.children}
       </ScreenLayout>
-    </Modal>
+    </AppModal>
   );
 }

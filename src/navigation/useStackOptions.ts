@@ -1,0 +1,9 @@
+import type {NativeStackNavigationOptions} from '@react-navigation/native-stack';
+import {useReducedMotion} from '../components/ui';
+
+export function useStackOptions(): NativeStackNavigationOptions {
+  return {
+    headerShown: false,
+    animation: useReducedMotion() ? 'none' : 'default',
+  };
+}
