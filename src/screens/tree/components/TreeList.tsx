@@ -1,6 +1,13 @@
-import {FlashList} from '@shopify/flash-list';
+import {FlashList, type FlashListRef} from '@shopify/flash-list';
 import Factory from 'lucide-react-native/icons/factory';
-import {useMemo, useState, type ReactElement} from 'react';
+import {
+  useCallback,
+  useEffect,
+  useMemo,
+  useRef,
+  useState,
+  type ReactElement,
+} from 'react';
 import {
   Icon,
   ListGroupSegment,
@@ -16,6 +23,7 @@ import {
   listTreeRows,
   type ExpansionOverrides,
   type TreeFilter,
+  type TreeRow,
 } from '../treeRows';
 import type {TreeMenus} from '../useTreeMenus';
 import {TreeRowItem} from './TreeRowItem';
@@ -31,6 +39,8 @@ interface Props {
 export function TreeList({siteName, tree, filter, menus}: Props): ReactElement {
   const {isRefreshing, onRefresh} = useSyncRefresh();
   const contentStyle = useContentStyle(usePermission('editTree'));
+  const list = useRef<FlashListRef<TreeRow>>(null);
+  const currentDate = new Date().toDateString();
   // Each filter has its own expansion, so clearing a search restores the earlier view.
   const [overridesByFilter, setOverridesByFilter] = useState<
     Partial<Record<string, ExpansionOverrides>>
@@ -42,15 +52,23 @@ export function TreeList({siteName, tree, filter, menus}: Props): ReactElement {
     [tree, filter, overrides],
   );
 
-  function setExpanded(nodeId: string, isExpanded: boolean) {
-    setOverridesByFilter({
-      ...overridesByFilter,
-      [filterKey]: {...overrides, [nodeId]: isExpanded},
-    });
-  }
+  const setExpanded = useCallback(
+    (nodeId: string, isExpanded: boolean) =>
+      setOverridesByFilter(current => ({
+        ...current,
+        [filterKey]: {...current[filterKey], [nodeId]: isExpanded},
+      })),
+    [filterKey],
+  );
+
+  // The previous filter's scroll offset would hide the first matches.
+  useEffect(() => {
+    list.current?.scrollToOffset({offset: 0, animated: false});
+  }, [filterKey]);
 
   return (
     <FlashList
+      ref={list}
       data={rows}
       keyExtractor={row => row.key}
       getItemType={row => row.kind}
@@ -71,7 +89,12 @@ export function TreeList({siteName, tree, filter, menus}: Props): ReactElement {
         <ListGroupSegment
           isFirst={item.depth === 0}
           isLast={(rows[index + 1]?.depth ?? 0) === 0}>
-          <TreeRowItem row={item} menus={menus} onExpand={setExpanded} />
+          <TreeRowItem
+            row={item}
+            currentDate={currentDate}
+            menus={menus}
+            onExpand={setExpanded}
+          />
         </ListGroupSegment>
       )}
     />

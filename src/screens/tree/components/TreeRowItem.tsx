@@ -1,7 +1,8 @@
 import {useNavigation} from '@react-navigation/native';
+import isEqual from 'lodash/isEqual';
 import Info from 'lucide-react-native/icons/info';
 import Plus from 'lucide-react-native/icons/plus';
-import type {ReactElement} from 'react';
+import {memo} from 'react';
 import {useTranslation} from 'react-i18next';
 import {StyleSheet, View} from 'react-native';
 import {AppText, Row, TextButton} from '../../../components/ui';
@@ -18,6 +19,8 @@ const CHEVRON_WIDTH = SIZES.icon;
 
 interface Props {
   row: TreeRow;
+  /** The current date. A new one renders the row again, for its "Today" or "7 days ago". */
+  currentDate: string;
   /** Set while the user edits the tree. */
   menus: TreeMenus | undefined;
   onExpand: (nodeId: string, isExpanded: boolean) => void;
@@ -96,7 +99,7 @@ function RowContent({row, menus, onExpand}: Props) {
   }
 }
 
-export function TreeRowItem(props: Props): ReactElement {
+function IndentedRow(props: Props) {
   const {kind, depth} = props.row;
   const indent =
     Math.min(depth, MAX_INDENT_DEPTH) * SPACING.md +
@@ -107,6 +110,31 @@ export function TreeRowItem(props: Props): ReactElement {
     </View>
   );
 }
+
+/** Leaves out a node's descendants and a point's asset, which have their own rows. */
+function getDisplayedData(row: TreeRow) {
+  switch (row.kind) {
+    case 'node':
+      return {
+        ...row,
+        treeNode: {...row.treeNode, children: null, points: null},
+      };
+    case 'point':
+      return {...row, treePoint: {...row.treePoint, asset: null}};
+    default:
+      return row;
+  }
+}
+
+/** A live update rebuilds every `row`, so rows are compared by value. */
+export const TreeRowItem = memo(
+  IndentedRow,
+  (previous, next) =>
+    previous.menus === next.menus &&
+    previous.onExpand === next.onExpand &&
+    previous.currentDate === next.currentDate &&
+    isEqual(getDisplayedData(previous.row), getDisplayedData(next.row)),
+);
 
 const styles = StyleSheet.create({
   links: {minHeight: SIZES.touchTarget, columnGap: SPACING.xl},
