@@ -1,16 +1,10 @@
 import type {ReactElement} from 'react';
 import {useTranslation} from 'react-i18next';
 import {useSnackbar} from '../../components/ui';
-import {findPointContext} from '../../database/tree';
-import {useSessionLoad} from '../../hooks/useLiveQuery';
+import {usePointSnapshot} from '../../hooks/usePointSnapshot';
 import type {RootScreenProps} from '../../navigation/types';
-import type {Session} from '../../sync/session';
 import {RecordScreen} from '../shared/RecordScreen';
 import {PointCapture} from './PointCapture';
-
-function loadPointContext({database}: Session, pointId: string) {
-  return database.read(connection => findPointContext(connection, pointId));
-}
 
 export function CaptureScreen({
   route,
@@ -18,8 +12,7 @@ export function CaptureScreen({
 }: RootScreenProps<'Capture'>): ReactElement {
   const {t} = useTranslation();
   const showSnackbar = useSnackbar();
-  // The point is read once, so that its deletion on another phone cannot discard a capture.
-  const result = useSessionLoad(loadPointContext, route.params.pointId);
+  const result = usePointSnapshot(route.params.pointId);
 
   function handleSaved() {
     showSnackbar(t('capture.saved'));

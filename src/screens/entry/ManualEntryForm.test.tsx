@@ -38,6 +38,14 @@ it('saves −5 °C entered with the sign button', async () => {
   expect((await saveAndGetReading(phone)).overall).toBe(-5);
 });
 
+it('treats a sign without digits as an empty field', async () => {
+  const phone = await openEntry('temperature');
+  await typeText('Temperature', '61');
+  await pressControl('Change sign, Reference temperature');
+
+  expect((await saveAndGetReading(phone)).overall).toBe(61);
+});
+
 it('stores 23 °F as −5 °C', async () => {
   const phone = await openEntry('temperature', {temperatureUnit: '°F'});
   await typeText('Temperature', '23');

@@ -17,9 +17,9 @@ import {
 } from '../../operations/saveManualReading';
 import {FormTextField} from '../shared/form/fields';
 import {FormScreen} from '../shared/form/FormScreen';
+import {PointFacts} from '../shared/PointFacts';
 import {EntryStatus} from './components/EntryStatus';
 import {PhotoField} from './components/PhotoField';
-import {PointFacts} from './components/PointFacts';
 import {TakenAtField} from './components/TakenAtField';
 import {TechniqueFields} from './components/TechniqueFields';
 

@@ -3,13 +3,11 @@ import {FlashList} from '@shopify/flash-list';
 import ChevronDown from 'lucide-react-native/icons/chevron-down';
 import ChevronUp from 'lucide-react-native/icons/chevron-up';
 import Plus from 'lucide-react-native/icons/plus';
-import SearchX from 'lucide-react-native/icons/search-x';
 import {useState, type ReactElement} from 'react';
 import {useTranslation} from 'react-i18next';
 import {
   AppBar,
   Divider,
-  EmptyPlaceholder,
   getAssetIcon,
   Icon,
   ListGroupSegment,
@@ -25,6 +23,7 @@ import {useLiveQuery} from '../../hooks/useLiveQuery';
 import {joinParts} from '../../i18n/format';
 import {AsyncContent} from '../shared/AsyncContent';
 import {NoAssetsPlaceholder} from '../shared/NoAssetsPlaceholder';
+import {NoMatchPlaceholder} from '../shared/NoMatchPlaceholder';
 import {PointRow} from '../shared/PointRow';
 import {SiteScreen} from '../shared/SiteScreen';
 import {useStartMeasurement} from './useStartMeasurement';
@@ -97,14 +96,7 @@ function AssetList({siteId, appBar}: {siteId: string; appBar: ReactElement}) {
         keyboardShouldPersistTaps="handled"
         maintainVisibleContentPosition={{disabled: true}}
         contentContainerStyle={contentStyle}
-        ListEmptyComponent={
-          <EmptyPlaceholder
-            icon={SearchX}
-            tone="neutral"
-            title={t('common.noMatch')}
-            message={t('common.noMatchHint')}
-          />
-        }
+        ListEmptyComponent={NoMatchPlaceholder}
         renderItem={({item: asset}) => {
           const {id, name, tagCode} = asset.node;
           const isOpen = id === openAssetId;

@@ -20,6 +20,7 @@ import {FormTextField} from '../shared/form/fields';
 import {FormScreen} from '../shared/form/FormScreen';
 import {FormNumberField} from '../shared/form/NumberField';
 import {RecordScreen} from '../shared/RecordScreen';
+import {RoleScreen} from '../shared/RoleScreen';
 import {RoutePointsField} from './editor/RoutePointsField';
 
 const NEW_ROUTE: RouteInput = {name: '', intervalDays: 7, pointIds: []};
@@ -47,6 +48,7 @@ export function RouteFormScreen({
   const {t} = useTranslation();
   const session = useSession();
   const {siteId, routeId = null} = params;
+  const result = useSessionLoad(loadFormData, siteId, routeId);
 
   async function saveRoute(route: Route | null, values: RouteInput) {
     const input = getRouteInput(values);
@@ -56,33 +58,35 @@ export function RouteFormScreen({
   }
 
   return (
-    <RecordScreen
-      result={useSessionLoad(loadFormData, siteId, routeId)}
-      missingTitle={t('routes.missing')}
-      missingMessage={t('routes.missingHint')}>
-      {({route, tree}) => (
-        <FormScreen
-          title={t(route ? 'routes.form.edit' : 'routes.form.create')}
-          initialValues={getRouteInput(route ?? NEW_ROUTE)}
-          onSubmit={values => saveRoute(route, values)}>
-          <Surface>
-            <FormTextField
-              name="name"
-              label={t('routes.form.name')}
-              maxLength={MAX_LENGTHS.name}
-            />
-            <FormNumberField
-              isInteger
-              name="intervalDays"
-              label={t('routes.form.interval')}
-              hint={t('routes.form.intervalHint')}
-              unit={createPlainUnit(t('routes.form.days'))}
-              range={INTERVAL_DAYS_RANGE}
-            />
-          </Surface>
-          <RoutePointsField tree={tree} />
-        </FormScreen>
-      )}
-    </RecordScreen>
+    <RoleScreen permission="editRoutes">
+      <RecordScreen
+        result={result}
+        missingTitle={t('routes.missing')}
+        missingMessage={t('routes.missingHint')}>
+        {({route, tree}) => (
+          <FormScreen
+            title={t(route ? 'routes.form.edit' : 'routes.form.create')}
+            initialValues={getRouteInput(route ?? NEW_ROUTE)}
+            onSubmit={values => saveRoute(route, values)}>
+            <Surface>
+              <FormTextField
+                name="name"
+                label={t('routes.form.name')}
+                maxLength={MAX_LENGTHS.name}
+              />
+              <FormNumberField
+                isInteger
+                name="intervalDays"
+                label={t('routes.form.interval')}
+                hint={t('routes.form.intervalHint')}
+                unit={createPlainUnit(t('routes.form.days'))}
+                range={INTERVAL_DAYS_RANGE}
+              />
+            </Surface>
+            <RoutePointsField tree={tree} />
+          </FormScreen>
+        )}
+      </RecordScreen>
+    </RoleScreen>
   );
 }

@@ -21,7 +21,7 @@ export function SpeedField(props: {
       {...props}
       name="rpm"
       label={t('assets.runningSpeed')}
-      unit={createPlainUnit(t('assets.rpmUnit'))}
+      unit={createPlainUnit(t('capture.rpmUnit'))}
       range={RPM_RANGE}
     />
   );
@@ -43,7 +43,7 @@ export function BearingFields(): ReactElement {
             isOptional
             label={name.toUpperCase()}
             hint={t(`assets.orders.${name}`)}
-            unit={createPlainUnit(`× ${t('assets.rpmUnit')}`)}
+            unit={createPlainUnit(`× ${t('capture.rpmUnit')}`)}
             range={ORDER_RANGE}
           />
         ))}

@@ -24,7 +24,7 @@ export function VibrationFields({asset}: {asset: Node}): ReactElement {
   const defaults = getCaptureSettings({fmax: null, lines: null}, rpm);
   const automaticOption = {value: null, label: t('assets.automatic')};
   const formatFmax = (fmax: number) =>
-    t('assets.kilohertz', {value: fmax / 1000});
+    t('capture.kilohertz', {value: fmax / 1000});
   return (
     <>
       <Surface title={t('assets.captureSettings')}>

@@ -58,7 +58,7 @@ export function CaptureReview({
             onPress={onRetake}
           />
           <Button
-            grow={isClean}
+            grow
             variant={isClean ? 'primary' : 'secondary'}
             label={isClean ? submitLabel : t('capture.saveAnyway')}
             isBusy={saving.isSaving}

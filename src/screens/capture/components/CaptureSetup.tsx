@@ -12,8 +12,8 @@ import {useSensorScan} from '../../../hooks/useSensorScan';
 import type {RememberedSensor} from '../../../redux/settings/slice';
 import {useAppSelector} from '../../../redux/store';
 import type {SensorErrorCode} from '../../../sensors/SensorLink';
-import {PointFacts} from '../../entry/components/PointFacts';
 import {useNumberValidator} from '../../shared/form/NumberField';
+import {PointFacts} from '../../shared/PointFacts';
 import {BluetoothNotice} from './BluetoothNotice';
 import {
   CaptureSettingsPanel,

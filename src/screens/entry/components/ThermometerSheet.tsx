@@ -4,7 +4,6 @@ import {
   Banner,
   Column,
   ModalSheet,
-  TextButton,
   type CloseSheet,
 } from '../../../components/ui';
 import {useBluetoothAccess} from '../../../hooks/useBluetoothAccess';
@@ -18,6 +17,7 @@ import {useAppDispatch, useAppSelector} from '../../../redux/store';
 import {SensorError} from '../../../sensors/SensorLink';
 import {decodeTemperature} from '../../../sensors/temperature';
 import {BluetoothNotice} from '../../capture/components/BluetoothNotice';
+import {SensorErrorBanner} from '../../capture/components/SensorErrorBanner';
 import {SensorList} from '../../capture/components/SensorList';
 
 type Problem = 'disconnected' | 'unsupported' | 'unknownValue';
@@ -81,12 +81,10 @@ export function ThermometerSheet({onRead, onClose}: Props): ReactElement {
               />
             )}
             {scan.error && (
-              <Banner
-                tone="alarm"
-                title={t(`capture.error.${scan.error.code}.title`)}
-                message={t(`capture.error.${scan.error.code}.hint`)}>
-                <TextButton label={t('common.retry')} onPress={scan.restart} />
-              </Banner>
+              <SensorErrorBanner
+                code={scan.error.code}
+                onRetry={scan.restart}
+              />
             )}
             <SensorList
               sensors={scan.sensors}

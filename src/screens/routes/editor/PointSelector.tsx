@@ -1,6 +1,5 @@
 import difference from 'lodash/difference';
 import Fan from 'lucide-react-native/icons/fan';
-import SearchX from 'lucide-react-native/icons/search-x';
 import Square from 'lucide-react-native/icons/square';
 import SquareCheck from 'lucide-react-native/icons/square-check';
 import {useState, type ReactElement} from 'react';
@@ -21,6 +20,7 @@ import {
 import {createSearchMatcher} from '../../../domain/search';
 import type {SiteTree, TreePoint} from '../../../domain/tree';
 import {joinParts} from '../../../i18n/format';
+import {NoMatchPlaceholder} from '../../shared/NoMatchPlaceholder';
 import {GroupedList} from '../components/GroupedList';
 import {EditorModal, type PointEditorProps} from './EditorModal';
 
@@ -107,12 +107,7 @@ export function PointSelector({
               message={t('routes.form.noPointsHint')}
             />
           ) : (
-            <EmptyPlaceholder
-              icon={SearchX}
-              tone="neutral"
-              title={t('common.noMatch')}
-              message={t('common.noMatchHint')}
-            />
+            <NoMatchPlaceholder />
           )
         }
       />

@@ -9,6 +9,7 @@ import {
 } from 'react';
 import {Form, useForm, useFormState} from 'react-final-form';
 import {useTranslation} from 'react-i18next';
+import {Keyboard} from 'react-native';
 import {AppBar, Banner, Button, ScreenLayout} from '../../../components/ui';
 import {useErrorMessage} from '../../../hooks/useErrorMessage';
 import {useDiscardConfirmation} from '../useDiscardConfirmation';
@@ -58,6 +59,12 @@ function FormLayout<Result>({
     }
   }, [saved]);
 
+  function submitForm() {
+    // The keyboard would cover a field's error, and the snackbar after a save.
+    Keyboard.dismiss();
+    void form.submit();
+  }
+
   const problem = state.hasValidationErrors
     ? t('common.form.fixErrors')
     : state.submitError;
@@ -86,7 +93,7 @@ function FormLayout<Result>({
             grow
             label={props.submitLabel ?? t('common.save')}
             isBusy={state.submitting || saved !== null}
-            onPress={form.submit}
+            onPress={submitForm}
           />
         </>
       }>

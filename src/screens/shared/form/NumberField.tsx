@@ -1,7 +1,8 @@
 import round from 'lodash/round';
 import Diff from 'lucide-react-native/icons/diff';
-import {useState, type ReactElement} from 'react';
+import {useRef, useState, type ReactElement} from 'react';
 import {useTranslation} from 'react-i18next';
+import type {TextInput} from 'react-native';
 import {
   IconButton,
   TextInputField,
@@ -24,6 +25,7 @@ import {useBoundField} from './fields';
 const NO_UNIT = createPlainUnit('');
 const MAX_TEXT_LENGTH = 24;
 const CONVERTED_DECIMALS = 4;
+const MINUS_SIGN_PATTERN = /^\s*[-−]/;
 
 interface NumberRules {
   /** In the stored unit. */
@@ -39,7 +41,7 @@ interface SharedProps extends NumberRules, Omit<FieldFrameProps, 'error'> {
 }
 
 interface Props extends SharedProps {
-  /** In the stored unit. Null is an empty field, and NaN is text that is not a number. */
+  /** In the stored unit. Null is an empty field or a sign alone, and NaN is text that is not a number. */
   value: number | null;
   onChange: (value: number | null) => void;
   onBlur?: () => void;
@@ -85,6 +87,7 @@ export function NumberField({
 }: Props): ReactElement {
   const {t} = useTranslation();
   const {language, formatNumber} = useFormat();
+  const input = useRef<TextInput>(null);
   const [typed, setTyped] = useState<{
     text: string;
     value: number | null;
@@ -105,12 +108,23 @@ export function NumberField({
   const text = isTyped ? typed.text : formatValue();
 
   function handleChangeText(nextText: string) {
-    const nextValue =
-      nextText.trim() === ''
-        ? null
-        : unit.toStored(parseNumber(nextText, language) ?? NaN);
+    const isEmpty = nextText.replace(MINUS_SIGN_PATTERN, '').trim() === '';
+    const nextValue = isEmpty
+      ? null
+      : unit.toStored(parseNumber(nextText, language) ?? NaN);
     setTyped({text: nextText, value: nextValue});
     onChange(nextValue);
+  }
+
+  function toggleSign() {
+    handleChangeText(
+      MINUS_SIGN_PATTERN.test(text)
+        ? text.replace(MINUS_SIGN_PATTERN, '')
+        : `-${text}`,
+    );
+    if (value === null) {
+      input.current?.focus();
+    }
   }
 
   const understoodValue =
@@ -118,6 +132,7 @@ export function NumberField({
   return (
     <TextInputField
       {...props}
+      ref={input}
       inputMode={isInteger ? 'numeric' : 'decimal'}
       maxLength={MAX_TEXT_LENGTH}
       suffix={unit.symbol}
@@ -135,13 +150,7 @@ export function NumberField({
             variant="plain"
             icon={Diff}
             label={`${t('common.form.toggleSign')}, ${props.label}`}
-            onPress={() =>
-              handleChangeText(
-                /^\s*[-−]/.test(text)
-                  ? text.replace(/^\s*[-−]/, '')
-                  : `-${text}`,
-              )
-            }
+            onPress={toggleSign}
           />
         )
       }

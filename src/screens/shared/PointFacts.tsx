@@ -8,14 +8,13 @@ import {
   Icon,
   Row,
   Surface,
-} from '../../../components/ui';
-import {listCountedReadings} from '../../../database/readings';
-import type {Point} from '../../../domain/records';
-import {useLiveQuery} from '../../../hooks/useLiveQuery';
-import {useMeasurementFormat} from '../../../hooks/useMeasurementFormat';
-import {useFormat} from '../../../i18n/format';
-
-const LIMIT_NAMES = ['lowAlarm', 'lowWarn', 'warn', 'alarm'] as const;
+} from '../../components/ui';
+import {listCountedReadings} from '../../database/readings';
+import {ASCENDING_LIMIT_NAMES} from '../../domain/limits';
+import type {Point} from '../../domain/records';
+import {useLiveQuery} from '../../hooks/useLiveQuery';
+import {useMeasurementFormat} from '../../hooks/useMeasurementFormat';
+import {useFormat} from '../../i18n/format';
 
 /** The point's previous reading, its limits and where to find it. */
 export function PointFacts({point}: {point: Point}): ReactElement {
@@ -23,7 +22,7 @@ export function PointFacts({point}: {point: Point}): ReactElement {
   const {formatRelativeDay} = useFormat();
   const {formatReading, formatValue, getUnit} = useMeasurementFormat();
   const previous = useLiveQuery(listCountedReadings, point.id, 1).data?.[0];
-  const limitDetails = LIMIT_NAMES.map(name => {
+  const limitDetails = ASCENDING_LIMIT_NAMES.map(name => {
     const limit = point[name];
     return (
       limit !== null && {
