@@ -1,5 +1,5 @@
 import {act, fireEvent, screen, waitFor} from '@testing-library/react-native';
-import {buildAction, buildPointReading} from '../dev/builders';
+import {buildAction, buildEvidence, buildPointReading} from '../dev/builders';
 import {createJpeg, createPlantWithAction} from './actions';
 import {createPlant} from './plant';
 import {openPoint, pressControl, renderApp, typeText} from './renderApp';
@@ -126,6 +126,127 @@ describe('raising an action from a point in alarm', () => {
       ]),
     );
   });
+});
+
+describe('raising an action from an asset', () => {
+  async function openForm({server}) {
+    await renderApp(server);
+    await openPoint();
+    await screen.findByText('No readings yet');
+    await pressControl('More options');
+    await pressControl(/^Open asset/);
+    await pressControl('Raise action');
+    await screen.findByLabelText('Title');
+  }
+
+  it('saves it for the asset, without a point', async () => {
+    const plant = createPlant();
+    await openForm(plant);
+    await typeText('Title', 'Refit the guard');
+
+    await pressControl('Raise action');
+
+    await screen.findByText('Raised by');
+    await waitFor(() =>
+      expect(plant.server.listRecords('action')).toMatchObject([
+        {assetId: plant.asset.id, pointId: null, title: 'Refit the guard'},
+      ]),
+    );
+  });
+
+  it('offers to open an existing action, since there is no reading to add', async () => {
+    await openForm(createPlantWithAction());
+
+    await pressControl(/Open it$/);
+
+    expect(await screen.findByText('Raised by')).toBeOnTheScreen();
+  });
+});
+
+describe('planning', () => {
+  async function saveAndExpect({server, action}, expectedFields) {
+    await pressControl('Save');
+    await screen.findByText('Raised by');
+    await waitFor(() =>
+      expect(server.getRecord(action.id)).toMatchObject(expectedFields),
+    );
+  }
+
+  it('assigns the action to a member of the site', async () => {
+    const plant = createPlantWithAction();
+    await openAction(plant);
+    await pressControl('Edit action');
+
+    await pressControl('Assignee, Nobody');
+    await pressControl('Test technician', 'radio');
+
+    await saveAndExpect(plant, {assigneeId: plant.server.user.id});
+  });
+
+  it('saves the local day of the picked date as the due date', async () => {
+    const plant = createPlantWithAction();
+    const {services} = await openAction(plant);
+    await pressControl('Edit action');
+
+    await pressControl('Due date, Not set');
+    const [{onConfirm}] = services.DateTimePicker.mock.lastCall;
+    act(() => onConfirm(new Date(2030, 2, 14, 23, 30)));
+
+    await saveAndExpect(plant, {dueDate: '2030-03-14'});
+  });
+
+  it('clears the due date', async () => {
+    const plant = createPlantWithAction({action: {dueDate: '2030-03-14'}});
+    await openAction(plant);
+    await pressControl('Edit action');
+
+    await pressControl('Clear, Due date');
+
+    await saveAndExpect(plant, {dueDate: null});
+  });
+});
+
+it('reopens a closed action without its closing note', async () => {
+  const {server, action} = createPlantWithAction({
+    role: 'analyst',
+    action: {
+      status: 'closed',
+      closedAt: '2026-01-05T09:00:00.000Z',
+      closingNote: 'New bearing fitted.',
+    },
+  });
+  await renderApp(server);
+  await pressControl('Actions', 'tab');
+  await pressControl('Closed', 'radio');
+  await pressControl(/^Replace motor DE bearing,/);
+
+  await pressControl('Reopen');
+  await screen.findByText('Its closing note will be removed.');
+  fireEvent.press(screen.getAllByRole('button', {name: 'Reopen'}).at(-1));
+
+  await screen.findByRole('button', {name: 'Start work'});
+  await waitFor(() =>
+    expect(server.getRecord(action.id)).toMatchObject({
+      status: 'open',
+      closedAt: null,
+      closingNote: null,
+    }),
+  );
+});
+
+it('opens an attached reading', async () => {
+  const plant = createPlantWithAction();
+  const {server, point, action} = plant;
+  const {id: readingId} = server.insertRecord(
+    'reading',
+    buildPointReading(point, {overall: 7.5}),
+  );
+  server.insertRecord('evidence', buildEvidence(action, {readingId}));
+  await openAction(plant);
+
+  await pressControl('Motor DE H, 7.50 mm/s, Alarm');
+
+  expect(await screen.findByText(/^Reading of /)).toBeOnTheScreen();
 });
 
 it('keeps a title of 121 characters in the form and says why', async () => {

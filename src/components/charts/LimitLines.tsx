@@ -1,3 +1,4 @@
+import round from 'lodash/round';
 import type {ReactElement} from 'react';
 import {useTranslation} from 'react-i18next';
 import {G, Line, Rect} from 'react-native-svg';
@@ -20,6 +21,11 @@ interface Props {
   trace: Vertex[];
 }
 
+/** Shortens a converted limit, and keeps the digits of a large one such as 14825. */
+function roundLimit(value: number): number {
+  return Math.abs(value) < 100 ? Number(value.toPrecision(4)) : round(value, 2);
+}
+
 /** Each limit as a labelled line, with a tint over the zone beyond it. */
 export function LimitLines({limits, plot, trace}: Props): ReactElement {
   const {t} = useTranslation();
@@ -38,7 +44,7 @@ export function LimitLines({limits, plot, trace}: Props): ReactElement {
       return [];
     }
     const y = scaleY(value);
-    const label = `${t(`common.limit.${name}`)} ${formatNumber(Number(value.toPrecision(4)))}`;
+    const label = `${t(`common.limit.${name}`)} ${formatNumber(roundLimit(value))}`;
     return {
       name,
       y,

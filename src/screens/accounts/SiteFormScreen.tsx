@@ -6,7 +6,7 @@ import type {Connection} from '../../database/database';
 import {listSites} from '../../database/sites';
 import {MAX_LENGTHS} from '../../domain/fieldLimits';
 import {useLiveQuery} from '../../hooks/useLiveQuery';
-import {usePermission, useSession} from '../../hooks/useSession';
+import {useSession} from '../../hooks/useSession';
 import type {RootScreenProps} from '../../navigation/types';
 import {createSite, renameSite} from '../../operations/editSites';
 import {selectSite} from '../../redux/session/slice';
@@ -14,7 +14,7 @@ import {useAppDispatch} from '../../redux/store';
 import {FormTextField} from '../shared/form/fields';
 import {FormScreen} from '../shared/form/FormScreen';
 import {RecordScreen} from '../shared/RecordScreen';
-import {AdminOnlyScreen} from './components/AdminOnlyScreen';
+import {RoleScreen} from '../shared/RoleScreen';
 
 async function findSite(connection: Connection, siteId: string) {
   const entries = await listSites(connection);
@@ -79,10 +79,10 @@ function RenameSiteForm({siteId}: {siteId: string}) {
 export function SiteFormScreen({
   route,
 }: RootScreenProps<'SiteForm'>): ReactElement {
-  const {t} = useTranslation();
   const {siteId} = route.params;
-  if (!usePermission('manageSites')) {
-    return <AdminOnlyScreen title={t('accounts.sites.title')} />;
-  }
-  return siteId ? <RenameSiteForm siteId={siteId} /> : <NewSiteForm />;
+  return (
+    <RoleScreen permission="manageSites">
+      {siteId ? <RenameSiteForm siteId={siteId} /> : <NewSiteForm />}
+    </RoleScreen>
+  );
 }

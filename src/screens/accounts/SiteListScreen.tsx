@@ -1,3 +1,4 @@
+import {useNavigation} from '@react-navigation/native';
 import Factory from 'lucide-react-native/icons/factory';
 import type {ReactElement} from 'react';
 import {useTranslation} from 'react-i18next';
@@ -12,17 +13,13 @@ import {
 import {listMembers} from '../../database/sites';
 import type {Site} from '../../domain/records';
 import {useLiveQuery} from '../../hooks/useLiveQuery';
-import {usePermission} from '../../hooks/useSession';
 import {useSiteSelection} from '../../hooks/useSite';
-import type {RootScreenProps} from '../../navigation/types';
+import {RoleScreen} from '../shared/RoleScreen';
 import {SiteScreen} from '../shared/SiteScreen';
-import {AdminOnlyScreen} from './components/AdminOnlyScreen';
 
-export function SiteListScreen({
-  navigation,
-}: RootScreenProps<'Sites'>): ReactElement {
+function SiteList() {
   const {t} = useTranslation();
-  const canManage = usePermission('manageSites');
+  const navigation = useNavigation();
   const {sites} = useSiteSelection();
   const {data: members = []} = useLiveQuery(listMembers);
   const title = t('accounts.sites.title');
@@ -39,9 +36,6 @@ export function SiteListScreen({
     return count > 0 ? t('accounts.sites.userCount', {count}) : null;
   }
 
-  if (!canManage) {
-    return <AdminOnlyScreen title={title} />;
-  }
   return (
     <SiteScreen header={header}>
       {selectedSite => (
@@ -78,5 +72,13 @@ export function SiteListScreen({
         </ScreenLayout>
       )}
     </SiteScreen>
+  );
+}
+
+export function SiteListScreen(): ReactElement {
+  return (
+    <RoleScreen permission="manageSites">
+      <SiteList />
+    </RoleScreen>
   );
 }

@@ -1,3 +1,4 @@
+import {useNavigation} from '@react-navigation/native';
 import {useEffect, useState, type ReactElement} from 'react';
 import {useTranslation} from 'react-i18next';
 import {
@@ -7,22 +8,18 @@ import {
   SearchField,
 } from '../../components/ui';
 import {useSessionLoad} from '../../hooks/useLiveQuery';
-import {usePermission} from '../../hooks/useSession';
-import type {RootScreenProps} from '../../navigation/types';
 import type {Session} from '../../sync/session';
 import {AsyncContent} from '../shared/AsyncContent';
-import {AdminOnlyScreen} from './components/AdminOnlyScreen';
+import {RoleScreen} from '../shared/RoleScreen';
 import {UserList} from './components/UserList';
 
 function loadUsers({api}: Session) {
   return api.listUsers();
 }
 
-export function UserListScreen({
-  navigation,
-}: RootScreenProps<'Users'>): ReactElement {
+function UserDirectory() {
   const {t} = useTranslation();
-  const canManage = usePermission('manageUsers');
+  const navigation = useNavigation();
   const result = useSessionLoad(loadUsers);
   const [query, setQuery] = useState('');
   const {data: users, retry: reloadUsers} = result;
@@ -33,9 +30,6 @@ export function UserListScreen({
     [navigation, reloadUsers],
   );
 
-  if (!canManage) {
-    return <AdminOnlyScreen title={title} />;
-  }
   return (
     <ScreenLayout
       isScrollable={!users}
@@ -67,5 +61,13 @@ export function UserListScreen({
         {loadedUsers => <UserList users={loadedUsers} query={query} />}
       </AsyncContent>
     </ScreenLayout>
+  );
+}
+
+export function UserListScreen(): ReactElement {
+  return (
+    <RoleScreen permission="manageUsers">
+      <UserDirectory />
+    </RoleScreen>
   );
 }

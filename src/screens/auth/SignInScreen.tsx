@@ -52,6 +52,7 @@ export function SignInScreen({
                 autoCapitalize="none"
                 autoCorrect={false}
                 enterKeyHint="next"
+                submitBehavior="submit"
                 onSubmitEditing={() => passwordInput.current?.focus()}
               />
               <FormTextField

@@ -22,7 +22,7 @@ import {RecordScreen} from '../shared/RecordScreen';
 import {RaiseActionButton} from './components/RaiseActionButton';
 import {ReadingView} from './components/ReadingView';
 import {VibrationDetails} from './components/VibrationDetails';
-import {useReadingActions} from './useReadingActions';
+import {useFullReadingMenu} from './useFullReadingMenu';
 
 function ReadingDetail({pointContext, reading, authorName}: ReadingContext) {
   const {t} = useTranslation();
@@ -30,7 +30,7 @@ function ReadingDetail({pointContext, reading, authorName}: ReadingContext) {
   const {formatDate, formatDateTime} = useFormat();
   const scrollView = useRef<ScrollView>(null);
   const {point, asset} = pointContext;
-  const {items, sheet} = useReadingActions(point, reading, navigation.goBack);
+  const {items, sheet} = useFullReadingMenu(point, reading, navigation.goBack);
   return (
     <ScreenLayout
       isScrollable={false}
@@ -80,10 +80,10 @@ export function ReadingDetailScreen({
   const download = useSessionLoad(ensureReading, readingId);
   const local = useLiveQuery(findReadingContext, readingId);
   // A reading that is not on the phone counts as missing only once its download has ended.
-  const isDownloadOpen = local.data === null && download.data === undefined;
+  const isDownloadPending = local.data === null && download.data === undefined;
   return (
     <RecordScreen
-      result={isDownloadOpen ? {...download, data: undefined} : local}
+      result={isDownloadPending ? {...download, data: undefined} : local}
       missingTitle={t('point.readingMissing')}
       missingMessage={t('point.readingMissingHint')}>
       {context => <ReadingDetail {...context} />}

@@ -8,7 +8,7 @@ export interface OlderReadings {
   isComplete: boolean;
   errorMessage: string | null;
   /** Downloads the point's whole history, unless that is done. */
-  load: () => void;
+  loadHistory: () => void;
 }
 
 export function useOlderReadings(pointId: string): OlderReadings {
@@ -17,7 +17,7 @@ export function useOlderReadings(pointId: string): OlderReadings {
   const [isComplete, setIsComplete] = useState(false);
   const [errorMessage, setErrorMessage] = useState<string | null>(null);
 
-  function load() {
+  function loadHistory() {
     if (isComplete) {
       return;
     }
@@ -28,5 +28,5 @@ export function useOlderReadings(pointId: string): OlderReadings {
     }, setErrorMessage);
   }
 
-  return {isLoading: isRunning, isComplete, errorMessage, load};
+  return {isLoading: isRunning, isComplete, errorMessage, loadHistory};
 }

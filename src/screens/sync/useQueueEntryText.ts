@@ -3,8 +3,8 @@ import ClipboardCheck from 'lucide-react-native/icons/clipboard-check';
 import Crosshair from 'lucide-react-native/icons/crosshair';
 import Factory from 'lucide-react-native/icons/factory';
 import Fan from 'lucide-react-native/icons/fan';
+import Folder from 'lucide-react-native/icons/folder';
 import Images from 'lucide-react-native/icons/images';
-import MapPin from 'lucide-react-native/icons/map-pin';
 import Paperclip from 'lucide-react-native/icons/paperclip';
 import Play from 'lucide-react-native/icons/play';
 import Route from 'lucide-react-native/icons/route';
@@ -16,7 +16,7 @@ import {joinParts, useFormat} from '../../i18n/format';
 
 const SUBJECT_ICONS = {
   site: Factory,
-  area: MapPin,
+  area: Folder,
   asset: Fan,
   point: Crosshair,
   route: Route,

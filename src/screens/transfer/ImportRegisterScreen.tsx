@@ -1,21 +1,15 @@
 import {useNavigation} from '@react-navigation/native';
 import FileSearch from 'lucide-react-native/icons/file-search';
 import FileUp from 'lucide-react-native/icons/file-up';
-import Lock from 'lucide-react-native/icons/lock';
 import {useEffect, useState, type ReactElement} from 'react';
 import {useTranslation} from 'react-i18next';
-import {
-  AppBar,
-  Banner,
-  Button,
-  EmptyPlaceholder,
-  ScreenLayout,
-} from '../../components/ui';
+import {AppBar, Banner, Button, ScreenLayout} from '../../components/ui';
 import type {Site} from '../../domain/records';
 import {useServices} from '../../hooks/useServices';
-import {usePermission, useSession} from '../../hooks/useSession';
+import {useSession} from '../../hooks/useSession';
 import {useSyncStatus} from '../../hooks/useSyncStatus';
 import {joinParts} from '../../i18n/format';
+import {RoleScreen} from '../shared/RoleScreen';
 import {SiteScreen} from '../shared/SiteScreen';
 import {useOperation} from '../shared/useOperation';
 import {ImportGuide} from './components/ImportGuide';
@@ -151,25 +145,14 @@ function ImportSteps({site}: {site: Site}) {
 export function ImportRegisterScreen(): ReactElement {
   const {t} = useTranslation();
   const navigation = useNavigation();
-  const canImport = usePermission('importRegister');
   const header = (
     <AppBar title={t('transfer.import.title')} onBack={navigation.goBack} />
   );
-  if (!canImport) {
-    return (
-      <ScreenLayout header={header}>
-        <EmptyPlaceholder
-          icon={Lock}
-          tone="neutral"
-          title={t('transfer.import.denied')}
-          message={t('transfer.import.deniedHint')}
-        />
-      </ScreenLayout>
-    );
-  }
   return (
-    <SiteScreen header={header}>
-      {site => <ImportSteps site={site} />}
-    </SiteScreen>
+    <RoleScreen permission="importRegister">
+      <SiteScreen header={header}>
+        {site => <ImportSteps site={site} />}
+      </SiteScreen>
+    </RoleScreen>
   );
 }

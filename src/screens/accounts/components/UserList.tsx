@@ -1,11 +1,9 @@
 import {useNavigation} from '@react-navigation/native';
 import {FlashList} from '@shopify/flash-list';
-import SearchX from 'lucide-react-native/icons/search-x';
 import type {ReactElement} from 'react';
 import {useTranslation} from 'react-i18next';
 import {StyleSheet, View} from 'react-native';
 import {
-  EmptyPlaceholder,
   ListGroupSegment,
   ListRow,
   SectionHeader,
@@ -19,6 +17,7 @@ import {
 import {createSearchMatcher} from '../../../domain/search';
 import {useUser} from '../../../hooks/useSession';
 import {SPACING} from '../../../theme';
+import {NoMatchPlaceholder} from '../../shared/NoMatchPlaceholder';
 import {Avatar} from './Avatar';
 
 const STATUSES: AccountStatus[] = ['invited', 'active', 'deactivated'];
@@ -81,14 +80,7 @@ export function UserList({users, query}: Props): ReactElement {
       contentContainerStyle={contentStyle}
       keyboardShouldPersistTaps="handled"
       maintainVisibleContentPosition={{disabled: true}}
-      ListEmptyComponent={
-        <EmptyPlaceholder
-          icon={SearchX}
-          tone="neutral"
-          title={t('common.noMatch')}
-          message={t('common.noMatchHint')}
-        />
-      }
+      ListEmptyComponent={NoMatchPlaceholder}
       renderItem={({item}) =>
         item.type === 'header' ? (
           <View style={styles.header}>

@@ -1,4 +1,5 @@
 import clamp from 'lodash/clamp';
+import floor from 'lodash/floor';
 import Plus from 'lucide-react-native/icons/plus';
 import {useState, type ReactElement} from 'react';
 import {useTranslation} from 'react-i18next';
@@ -47,10 +48,9 @@ export function EvidenceGallery({
   const styles = useStyles();
   const addEvidence = useAddEvidence();
   const [isAdding, setIsAdding] = useState(isInitiallyAdding);
-  const cellStyle = [
-    styles.cell,
-    {width: `${100 / useColumnCount()}%`} as const,
-  ];
+  // Three unrounded thirds can exceed the row in Yoga's floats, which wraps the last cell.
+  const widthPercent = floor(100 / useColumnCount(), 2);
+  const cellStyle = [styles.cell, {width: `${widthPercent}%`} as const];
   const freeCount = MAX_EVIDENCE_COUNT - entries.length;
   const photos = entries.filter(({item}) => item.kind === 'photo');
   return (

@@ -1,6 +1,5 @@
 import {FlashList} from '@shopify/flash-list';
 import Fan from 'lucide-react-native/icons/fan';
-import SearchX from 'lucide-react-native/icons/search-x';
 import {useState, type ReactElement} from 'react';
 import {useTranslation} from 'react-i18next';
 import {Modal} from 'react-native';
@@ -23,6 +22,7 @@ import {useLiveQuery} from '../../../hooks/useLiveQuery';
 import {joinParts} from '../../../i18n/format';
 import {AsyncContent} from '../../shared/AsyncContent';
 import {useBoundField} from '../../shared/form/fields';
+import {NoMatchPlaceholder} from '../../shared/NoMatchPlaceholder';
 
 interface PickerProps {
   siteId: string;
@@ -41,12 +41,7 @@ function AssetPicker({siteId, assetId, onSelect, onClose}: PickerProps) {
     isMatch([asset.name, asset.tagCode, ...areaNames]),
   );
   const placeholder = result.data?.length ? (
-    <EmptyPlaceholder
-      icon={SearchX}
-      tone="neutral"
-      title={t('common.noMatch')}
-      message={t('common.noMatchHint')}
-    />
+    <NoMatchPlaceholder />
   ) : (
     <EmptyPlaceholder
       icon={Fan}

@@ -3,9 +3,11 @@ import {useFormState} from 'react-final-form';
 import {useTranslation} from 'react-i18next';
 import {View} from 'react-native';
 import {AppText, ListGroup, ListRow} from '../../../components/ui';
-import {listOpenAssetActions} from '../../../database/actions';
+import {
+  listOpenAssetActions,
+  type ActionSummary,
+} from '../../../database/actions';
 import {MAX_EVIDENCE_COUNT} from '../../../domain/actions';
-import type {Action} from '../../../domain/records';
 import {useLiveQuery} from '../../../hooks/useLiveQuery';
 import {joinParts} from '../../../i18n/format';
 import {createThemedStyles, RADII, SPACING} from '../../../theme';
@@ -37,7 +39,11 @@ export function OpenActionOffer({
     return null;
   }
 
-  async function addToAction(action: Action) {
+  function canAttachReading({evidenceCount}: ActionSummary) {
+    return readingId !== null && evidenceCount < MAX_EVIDENCE_COUNT;
+  }
+
+  async function chooseAction(action: ActionSummary) {
     if (readingId !== null) {
       await addEvidence(action, {readingId});
     }
@@ -51,9 +57,10 @@ export function OpenActionOffer({
       </AppText>
       <ListGroup>
         {actions.slice(0, MAX_OFFER_COUNT).map(action => {
-          const isFull = action.evidenceCount >= MAX_EVIDENCE_COUNT;
           const label = t(
-            isFull ? 'actions.form.openIt' : 'actions.form.addToIt',
+            canAttachReading(action)
+              ? 'actions.form.addToIt'
+              : 'actions.form.openIt',
           );
           return (
             <ListRow
@@ -69,7 +76,7 @@ export function OpenActionOffer({
                 </AppText>
               }
               trailingLabel={label}
-              onPress={() => run(() => addToAction(action))}
+              onPress={() => run(() => chooseAction(action))}
             />
           );
         })}

@@ -7,7 +7,7 @@ export function HistoryFooter({
   isComplete,
   isLoading,
   errorMessage,
-  load,
+  loadHistory,
 }: OlderReadings): ReactElement {
   const {t} = useTranslation();
   if (isComplete) {
@@ -28,7 +28,7 @@ export function HistoryFooter({
         variant="tinted"
         label={t('point.loadOlder')}
         isBusy={isLoading}
-        onPress={load}
+        onPress={loadHistory}
       />
     </Column>
   );

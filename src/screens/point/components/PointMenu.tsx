@@ -9,7 +9,7 @@ import type {PointContext} from '../../../database/tree';
 import type {Reading} from '../../../domain/records';
 import {usePermission} from '../../../hooks/useSession';
 import {useFormat} from '../../../i18n/format';
-import {useReadingActions} from '../useReadingActions';
+import {useFullReadingMenu} from '../useFullReadingMenu';
 
 interface Props {
   pointContext: PointContext;
@@ -25,7 +25,7 @@ export function PointMenu({
   const {formatDateTime} = useFormat();
   const canSetLimits = usePermission('setLimits');
   const canEditTree = usePermission('editTree');
-  const readingActions = useReadingActions(point, latestReading);
+  const readingMenu = useFullReadingMenu(point, latestReading);
   const params = {pointId: point.id};
   return (
     <>
@@ -54,7 +54,7 @@ export function PointMenu({
             icon: FileSpreadsheet,
             onPress: () => navigation.navigate('Export', params),
           },
-          ...readingActions.items.map(item => ({
+          ...readingMenu.items.map(item => ({
             ...item,
             description:
               latestReading &&
@@ -64,7 +64,7 @@ export function PointMenu({
           })),
         ]}
       />
-      {readingActions.sheet}
+      {readingMenu.sheet}
     </>
   );
 }

@@ -15,7 +15,7 @@ export function RaiseActionButton({point, reading}: Props): ReactElement {
   const navigation = useNavigation();
   return (
     <Button
-      grow={reading !== undefined}
+      grow
       variant={reading ? 'primary' : 'secondary'}
       label={t('point.raiseAction')}
       onPress={() =>

@@ -6,6 +6,7 @@ import {Banner} from '../../../components/ui';
 import type {PointContext} from '../../../database/tree';
 import type {Finding, Reading} from '../../../domain/records';
 import {useSessionLoad} from '../../../hooks/useLiveQuery';
+import {useRetryAfterSync} from '../../../hooks/useRetryAfterSync';
 import {joinParts, useFormat} from '../../../i18n/format';
 import {loadSpectra} from '../../../operations/loadSpectra';
 import {loadVibrationData} from '../../../operations/loadVibrationData';
@@ -44,6 +45,8 @@ function StoredVibration({
     loadSpectra,
     baselineReadingId === reading.id ? null : baselineReadingId,
   );
+  useRetryAfterSync(result);
+  useRetryAfterSync(baseline);
   return (
     <AsyncContent result={result} errorTitle={t('point.filesUnavailable')}>
       {data =>
@@ -83,12 +86,14 @@ export function ReadingView({
   const spectrumPanel = useRef<SpectrumPanelHandle>(null);
   const summaryHeight = useRef(0);
   const {point} = pointContext;
-  const caption = joinParts([
-    formatDateTime(reading.takenAt),
-    point.baselineReadingId === reading.id && t('point.baseline'),
+  const captionLines = [
     useCaptureDescription(reading),
-    t(`common.syncState.${reading.syncState}`),
-  ]);
+    joinParts([
+      formatDateTime(reading.takenAt),
+      point.baselineReadingId === reading.id && t('point.baseline'),
+      t(`common.syncState.${reading.syncState}`),
+    ]),
+  ];
 
   function showOnSpectrum(finding: Finding) {
     spectrumPanel.current?.showFinding(finding);
@@ -116,7 +121,7 @@ export function ReadingView({
           point={point}
           reading={reading}
           savedStatus={isHistorical ? reading.status : undefined}
-          caption={caption}
+          caption={captionLines.filter(Boolean).join('\n')}
         />
         <QualityBanners reading={reading} />
       </View>

@@ -59,7 +59,7 @@ export function TrendPanel({
   function selectRange(timeRange: TimeRange) {
     setRange(timeRange);
     if (timeRange !== 'month') {
-      olderReadings.load();
+      olderReadings.loadHistory();
     }
   }
 

@@ -1,6 +1,6 @@
 import Activity from 'lucide-react-native/icons/activity';
 import Box from 'lucide-react-native/icons/box';
-import Factory from 'lucide-react-native/icons/factory';
+import Folder from 'lucide-react-native/icons/folder';
 import Route from 'lucide-react-native/icons/route';
 import type {ReactElement} from 'react';
 import {useTranslation} from 'react-i18next';
@@ -8,7 +8,7 @@ import {Badge, ListRow} from '../../../components/ui';
 import type {Node, Schemas} from '../../../domain/records';
 import {joinParts, useFormat} from '../../../i18n/format';
 
-const ENTITY_ICONS = {area: Factory, asset: Box, point: Activity, route: Route};
+const ENTITY_ICONS = {area: Folder, asset: Box, point: Activity, route: Route};
 
 export function ProblemRow({
   problem,

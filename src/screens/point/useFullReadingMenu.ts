@@ -52,7 +52,7 @@ function useBaselineItems(
 }
 
 /** Everything that the user's role may do with `reading`: baseline, share, exclude and delete. */
-export function useReadingActions(
+export function useFullReadingMenu(
   point: Point,
   reading: Reading | undefined,
   onDeleted?: () => void,
