@@ -13,7 +13,7 @@ const ESM_PACKAGES = [
   'uuid',
 ];
 
-module.exports = {
+const sharedConfig = {
   preset: '@react-native/jest-preset',
   resolver: 'react-native-reanimated/jest/resolver.js',
   roots: ['src', 'dev', 'test', 'benchmarks'],
@@ -21,7 +21,15 @@ module.exports = {
   sandboxInjectedGlobals: ['Math'],
   setupFiles: ['react-native-gesture-handler/jestSetup'],
   setupFilesAfterEnv: ['<rootDir>/test/setup.ts'],
-  testTimeout: 120_000,
   transform: {'\\.mjs$': 'babel-jest'},
   transformIgnorePatterns: [`node_modules/(?!(${ESM_PACKAGES.join('|')})/)`],
+};
+
+module.exports = {
+  projects: ['ios', 'android'].map(platform => ({
+    ...sharedConfig,
+    displayName: platform,
+    haste: {defaultPlatform: platform, platforms: ['android', 'ios', 'native']},
+  })),
+  testTimeout: 120_000,
 };

@@ -9,6 +9,7 @@ import {AsyncContent} from '../shared/AsyncContent';
 import {NoAssetsPlaceholder} from '../shared/NoAssetsPlaceholder';
 import {SitePlaceholder} from '../shared/SiteScreen';
 import {useSyncRefresh} from '../shared/useSyncRefresh';
+import {SyncBanner} from '../sync/components/SyncBanner';
 import {CountTiles} from './components/CountTiles';
 import {HomeHeader} from './components/HomeHeader';
 
@@ -21,6 +22,7 @@ function SiteOverview({siteId}: {siteId: string}) {
           <NoAssetsPlaceholder />
         ) : (
           <>
+            <SyncBanner />
             <RouteHero siteId={siteId} />
             <CountTiles siteId={siteId} tree={tree} />
             <AttentionSection tree={tree} />
