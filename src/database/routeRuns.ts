@@ -11,8 +11,8 @@ import {buildSiteTree, type TreePoint} from '../domain/tree';
 import type {Connection} from './database';
 import {isCountedReading} from './readings';
 import {findRecord} from './records';
-import {nodes, points, readings, routeRuns} from './schema';
-import {listPointsWithReading} from './tree';
+import {points, readings, routeRuns} from './schema';
+import {listNodes, listPointsWithReading} from './tree';
 
 export interface RunDetails extends RunProgress {
   /** May be deleted, which does not end its runs. */
@@ -25,7 +25,7 @@ export async function listRoutePoints(
   {siteId, pointIds}: Pick<Route, 'siteId' | 'pointIds'>,
 ): Promise<TreePoint[]> {
   const tree = buildSiteTree(
-    await connection.select().from(nodes).where(eq(nodes.siteId, siteId)),
+    await listNodes(connection, siteId),
     await listPointsWithReading(connection, inArray(points.id, pointIds)),
   );
   return selectPoints(tree.points, pointIds);

@@ -1,6 +1,7 @@
-import {and, desc, eq, isNull, max, sql} from 'drizzle-orm';
+import {and, desc, eq, isNotNull, isNull, sql} from 'drizzle-orm';
+import {alias} from 'drizzle-orm/sqlite-core';
 import type {Route, RouteRun} from '../domain/records';
-import {buildSiteTree, compareNames, type TreePoint} from '../domain/tree';
+import {compareNames, type TreePoint} from '../domain/tree';
 import type {Connection} from './database';
 import {findRecord} from './records';
 import {
@@ -9,7 +10,8 @@ import {
   listRoutePoints,
   type RunDetails,
 } from './routeRuns';
-import {members, nodes, points, routeRuns, routes} from './schema';
+import {members, points, routeRuns, routes} from './schema';
+import {getNodeTree} from './tree';
 
 export interface RouteEntry {
   route: Route;
@@ -39,32 +41,41 @@ export interface RouteDetails extends RouteEntry {
 
 function selectRouteEntries(connection: Connection) {
   const hasMeasuredPoint = sql`json_array_length(${routeRuns.skipped}) < json_array_length(${routeRuns.pointIds})`;
-  return connection
-    .select({route: routes, lastFinishedAt: max(routeRuns.finishedAt)})
-    .from(routes)
-    .leftJoin(
-      routeRuns,
+  const lastRun = alias(routeRuns, 'lastRun');
+  const lastRunId = connection
+    .select({id: routeRuns.id})
+    .from(routeRuns)
+    .where(
       and(
         eq(routeRuns.routeId, routes.id),
+        isNotNull(routeRuns.finishedAt),
         isNull(routeRuns.deletedAt),
         hasMeasuredPoint,
       ),
     )
-    .groupBy(routes.id);
+    .orderBy(desc(routeRuns.finishedAt))
+    .limit(1);
+  return connection
+    .select({route: routes, lastFinishedAt: lastRun.finishedAt})
+    .from(routes)
+    .leftJoin(lastRun, eq(lastRun.id, sql`${lastRunId}`));
 }
 
 async function getVisiblePointIds(connection: Connection, siteId: string) {
-  const {assets} = buildSiteTree(
-    await connection.select().from(nodes).where(eq(nodes.siteId, siteId)),
-    [],
-  );
+  const {assets} = await getNodeTree(connection, siteId);
   const assetIds = new Set(assets.map(({node}) => node.id));
   const rows = await connection
-    .select({id: points.id, assetId: points.assetId})
+    .select({
+      assetId: points.assetId,
+      ids: sql`json_group_array(${points.id})`.mapWith((json): string[] =>
+        JSON.parse(json),
+      ),
+    })
     .from(points)
-    .where(and(eq(points.siteId, siteId), isNull(points.deletedAt)));
+    .where(and(eq(points.siteId, siteId), isNull(points.deletedAt)))
+    .groupBy(points.assetId);
   return new Set(
-    rows.filter(({assetId}) => assetIds.has(assetId)).map(({id}) => id),
+    rows.flatMap(({assetId, ids}) => (assetIds.has(assetId) ? ids : [])),
   );
 }
 

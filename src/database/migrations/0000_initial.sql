@@ -140,7 +140,8 @@ CREATE TABLE `routeRun` (
 	`skipReasons` text NOT NULL
 );
 --> statement-breakpoint
-CREATE INDEX `routeRun_route` ON `routeRun` (`routeId`,`startedAt`);--> statement-breakpoint
+CREATE INDEX `routeRun_route` ON `routeRun` (`routeId`,`finishedAt`);--> statement-breakpoint
+CREATE INDEX `routeRun_user` ON `routeRun` (`userId`,`finishedAt`);--> statement-breakpoint
 CREATE TABLE `route` (
 	`id` text PRIMARY KEY NOT NULL,
 	`siteId` text NOT NULL,

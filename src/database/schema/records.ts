@@ -100,7 +100,10 @@ export const routeRuns = sqliteTable(
     skipped: defineJson<string[]>().notNull(),
     skipReasons: defineJson<RouteRun['skipReasons']>().notNull(),
   },
-  table => [index('routeRun_route').on(table.routeId, table.startedAt)],
+  table => [
+    index('routeRun_route').on(table.routeId, table.finishedAt),
+    index('routeRun_user').on(table.userId, table.finishedAt),
+  ],
 );
 
 export const readings = sqliteTable(

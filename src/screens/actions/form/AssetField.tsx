@@ -2,8 +2,8 @@ import {FlashList} from '@shopify/flash-list';
 import Fan from 'lucide-react-native/icons/fan';
 import {useState, type ReactElement} from 'react';
 import {useTranslation} from 'react-i18next';
-import {Modal} from 'react-native';
 import {
+  AppModal,
   AppBar,
   EmptyPlaceholder,
   getAssetIcon,
@@ -109,11 +109,7 @@ export function AssetField({siteId}: {siteId: string}): ReactElement {
         onPress={() => setIsOpen(true)}
       />
       {isOpen && (
-        <Modal
-          statusBarTranslucent
-          navigationBarTranslucent
-          animationType="fade"
-          onRequestClose={closePicker}>
+        <AppModal onRequestClose={closePicker}>
           <AssetPicker
             siteId={siteId}
             assetId={value}
@@ -123,7 +119,7 @@ export function AssetField({siteId}: {siteId: string}): ReactElement {
             }}
             onClose={closePicker}
           />
-        </Modal>
+        </AppModal>
       )}
     </Surface>
   );

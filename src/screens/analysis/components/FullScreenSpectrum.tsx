@@ -1,9 +1,9 @@
 import type {ReactElement} from 'react';
 import {useTranslation} from 'react-i18next';
-import {Modal, ScrollView, useWindowDimensions, View} from 'react-native';
+import {ScrollView, useWindowDimensions, View} from 'react-native';
 import {GestureHandlerRootView} from 'react-native-gesture-handler';
 import {useSafeAreaInsets} from 'react-native-safe-area-context';
-import {AppBar} from '../../../components/ui';
+import {AppModal, AppBar} from '../../../components/ui';
 import {joinParts} from '../../../i18n/format';
 import {createThemedStyles, SIZES, SPACING} from '../../../theme';
 import type {SpectrumView} from '../useSpectrumView';
@@ -38,12 +38,7 @@ export function FullScreenSpectrum({
   const isLandscape = width > height;
   const bodyHeight = height - insets.top - insets.bottom - APP_BAR_HEIGHT;
   return (
-    <Modal
-      animationType="fade"
-      statusBarTranslucent
-      navigationBarTranslucent
-      supportedOrientations={['portrait', 'landscape']}
-      onRequestClose={onClose}>
+    <AppModal onRequestClose={onClose}>
       {/* On Android a modal has a window of its own, outside the app's gesture root. */}
       <GestureHandlerRootView
         style={[
@@ -90,7 +85,7 @@ export function FullScreenSpectrum({
           <SpectrumOptions view={view} />
         </ScrollView>
       </GestureHandlerRootView>
-    </Modal>
+    </AppModal>
   );
 }
 

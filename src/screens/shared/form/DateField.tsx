@@ -34,7 +34,8 @@ export function DateField({
   const {t} = useTranslation();
   const {locale, formatDate, formatTime} = useFormat();
   const {DateTimePicker, clock} = useServices();
-  const [isOpen, setIsOpen] = useState(false);
+  // Kept while the picker is open, since Android's dialog restarts when its value changes.
+  const [initialDate, setInitialDate] = useState<Date | null>(null);
   return (
     <>
       <PickerField
@@ -43,7 +44,7 @@ export function DateField({
         text={
           value && (mode === 'date' ? formatDate(value) : formatTime(value))
         }
-        onPress={() => setIsOpen(true)}
+        onPress={() => setInitialDate(value ?? clock.getTime())}
         accessory={
           value &&
           onClear && (
@@ -56,18 +57,18 @@ export function DateField({
           )
         }
       />
-      {isOpen && (
+      {initialDate && (
         <DateTimePicker
           mode={mode}
-          value={value ?? clock.getTime()}
+          value={initialDate}
           minimumDate={minimumDate}
           maximumDate={maximumDate}
           locale={locale}
           confirmLabel={t('common.done')}
           cancelLabel={t('common.cancel')}
-          onCancel={() => setIsOpen(false)}
+          onCancel={() => setInitialDate(null)}
           onConfirm={date => {
-            setIsOpen(false);
+            setInitialDate(null);
             onChange(date);
           }}
         />
