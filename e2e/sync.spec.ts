@@ -3,10 +3,7 @@ import {postMedia, postRecord} from '../dev/stack/accounts';
 import {postAction, restartAndOpenAction} from './support/actions';
 import {createAccount, expect, test} from './support/fixtures';
 import {drawPhoto, takePhoto} from './support/photos';
-import {
-  postTemperaturePoint,
-  restartAndOpenSync,
-} from './support/sync';
+import {postTemperaturePoint, restartAndOpenSync} from './support/sync';
 
 test('shows a reading from one phone on another without a refresh', async ({
   plant,

@@ -21,13 +21,11 @@ function describeUser(user: User, isPending: boolean): Schemas['ManagedUser'] {
 }
 
 /** Returns the account rows of `server`, which all of its API clients share. */
-export const getAccountRows = memoize(
-  (server: FakeServer): AccountRows => ({
-    password: FAKE_PASSWORD,
-    linkRequests: [],
-    users: [describeUser(server.user, false)],
-  }),
-);
+export const getAccountRows = memoize((server: FakeServer): AccountRows => ({
+  password: FAKE_PASSWORD,
+  linkRequests: [],
+  users: [describeUser(server.user, false)],
+}));
 
 export function createFakeAccountApi(server: FakeServer): AccountApi {
   const rows = getAccountRows(server);
