@@ -22,7 +22,7 @@ export function decodeStartCommand(bytes: Uint8Array): CaptureRequest {
   };
 }
 
-export function encodeHeader(
+function encodeHeader(
   request: CaptureRequest,
   waveform: Waveform,
   sensorId: string,

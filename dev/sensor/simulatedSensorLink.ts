@@ -17,7 +17,7 @@ import {
   synthesizeTones,
 } from './signals';
 
-export const SIMULATED_SENSORS: Record<SensorKind, DiscoveredSensor[]> = {
+const SIMULATED_SENSORS: Record<SensorKind, DiscoveredSensor[]> = {
   vibration: [
     {deviceId: 'simulated-2041', name: 'TR-2041', rssiDbm: -48},
     {deviceId: 'simulated-1877', name: 'TR-1877', rssiDbm: -79},

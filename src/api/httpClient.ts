@@ -5,7 +5,7 @@ import type {ApiOptions} from './Api';
 import {ApiError, createUnreachableError, UNREACHABLE_CODE} from './ApiError';
 import {openLiveConnection, type LiveListener} from './liveConnection';
 
-export const REQUEST_TIMEOUT_MS = 20_000;
+const REQUEST_TIMEOUT_MS = 20_000;
 
 /** A proxy answers with these while the server behind it is down. */
 const GATEWAY_STATUSES = [502, 503, 504];

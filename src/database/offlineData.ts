@@ -27,7 +27,7 @@ import {
   type SiteCursor,
 } from './schema';
 
-export const OFFLINE_READINGS_PER_POINT = 24;
+const OFFLINE_READINGS_PER_POINT = 24;
 
 export type ReadingFiles = Pick<
   Reading,

@@ -15,7 +15,7 @@ export const FAULTS: Fault[] = [
 ];
 
 /** Each code is a key of the `findings` locale files, which the server's report also renders. */
-export const FINDING_CODES = [
+const FINDING_CODES = [
   'bearing_stage2_impacts',
   'bearing_stage2_raised',
   'bearing_stage3_tone',

@@ -54,7 +54,7 @@ function comparePoints(first: TreePoint, second: TreePoint): number {
   );
 }
 
-export function flattenTree(treeNodes: TreeNode[]): TreeNode[] {
+function flattenTree(treeNodes: TreeNode[]): TreeNode[] {
   return treeNodes.flatMap(treeNode => [
     treeNode,
     ...flattenTree(treeNode.children),

@@ -4,7 +4,7 @@ import {createCaptureDecoder} from './captureDecoder';
 import {encodeStartCommand, type CaptureRequest} from './protocol';
 import {SensorError, type SensorConnection} from './SensorLink';
 
-export const STALL_TIMEOUT_MS = 5000;
+const STALL_TIMEOUT_MS = 5000;
 
 const MAX_CAPTURE_ID = 2 ** 32 - 1;
 

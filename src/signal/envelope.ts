@@ -8,7 +8,7 @@ import {
 
 const TAPER_SHARE = 0.01;
 
-export const ENVELOPE_MIN_FREQUENCY_HZ = 500;
+const ENVELOPE_MIN_FREQUENCY_HZ = 500;
 
 /** Bins `firstBin` to `lastBin` of a transform, both included. */
 export interface Band {

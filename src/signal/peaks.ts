@@ -15,10 +15,7 @@ export interface Peak {
 }
 
 /** Returns the median of the 41 lines around `line`. */
-export function getLocalNoiseFloor(
-  amplitudes: Float64Array,
-  line: number,
-): number {
+function getLocalNoiseFloor(amplitudes: Float64Array, line: number): number {
   return computeMedian(
     amplitudes.subarray(
       Math.max(1, line - NOISE_FLOOR_HALF_WIDTH_LINES),

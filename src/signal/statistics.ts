@@ -1,6 +1,6 @@
 /** These run on every sample of a capture, so they use loops: Hermes has no JIT to inline callbacks. */
 
-export function computeMean(values: ArrayLike<number>): number {
+function computeMean(values: ArrayLike<number>): number {
   const {length} = values;
   let sum = 0;
   for (let index = 0; index < length; index++) {

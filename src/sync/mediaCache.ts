@@ -9,7 +9,7 @@ import {listReferencedMedia} from './references';
 import type {SyncContext} from './SyncContext';
 
 /** Unsynced files and route files do not count towards this limit. */
-export const MEDIA_CACHE_LIMIT_BYTES = 200_000_000;
+const MEDIA_CACHE_LIMIT_BYTES = 200_000_000;
 
 async function omitQueuedFiles(connection: Connection, files: MediaFile[]) {
   if (files.length === 0) {

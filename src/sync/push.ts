@@ -16,7 +16,7 @@ import {isMediaField} from './references';
 import {applyServerRecords} from './serverRecords';
 import type {SyncContext} from './SyncContext';
 
-export const FILE_MISSING_CODE = 'file_missing';
+const FILE_MISSING_CODE = 'file_missing';
 
 export interface PushResult {
   wasAttempted: boolean;

@@ -44,7 +44,7 @@ export async function discardQueueItems(
   await endQueueItems(connection, [...items, ...dependants]);
 }
 
-export async function requeueItems(
+async function requeueItems(
   connection: Connection,
   items: QueueItem[],
 ): Promise<void> {

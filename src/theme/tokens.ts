@@ -25,7 +25,7 @@ export const SHADOWS = {
   accent: '0 8px 22px rgba(0,70,130,0.26)',
 };
 
-export const FONTS = {
+const FONTS = {
   regular: 'Lato-Regular',
   bold: 'Lato-Bold',
   black: 'Lato-Black',

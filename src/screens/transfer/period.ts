@@ -1,6 +1,6 @@
 import {subDays} from 'date-fns/subDays';
 
-export const PRESET_DAY_COUNTS = {week: 7, month: 30, quarter: 90, year: 365};
+const PRESET_DAY_COUNTS = {week: 7, month: 30, quarter: 90, year: 365};
 
 // The server's earliest date.
 const FIRST_DAY = new Date(1970, 0, 1);

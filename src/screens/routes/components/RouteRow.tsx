@@ -7,7 +7,7 @@ import type {Tone} from '../../../theme';
 import {describeRoute, formatDueDate} from '../routeText';
 import type {ScheduledRoute} from '../useSiteRoutes';
 
-export function getDueTone(daysUntilDue: number): Tone {
+function getDueTone(daysUntilDue: number): Tone {
   if (daysUntilDue === 0) {
     return 'brand';
   }
