@@ -19,11 +19,11 @@ test('an invited user signs in with the link and sets a password', async ({
   const admin = await openPhone(plant.adminEmail);
   await openSetting(admin, 'Users');
   await admin.pressControl('Invite user');
-  await admin.typeText('Name', 'Ana Ruiz');
+  await admin.typeText('Name', 'Night Shift');
   await admin.typeText('E-mail', email);
   await admin.pressControl(/^Analyst,/, 'radio');
   await admin.pressControl('Send invitation');
-  await admin.getControl(`Ana Ruiz, Analyst · ${email}`).waitFor();
+  await admin.getControl(`Night Shift, Analyst · ${email}`).waitFor();
 
   const invitee = await openPhone();
   await openMailLink(invitee, (await readMail(email)).link);
@@ -64,12 +64,12 @@ test('a name with a line break and HTML stays text in the mail', async ({
   plant,
   page,
 }) => {
-  const displayName = 'Ana\r\n<b>Ruiz</b> & Co';
+  const displayName = 'Night\r\n<b>Shift</b> & Co';
   const {html} = await readMail(await inviteUser(plant, {displayName}));
 
   await page.setContent(html);
 
-  await expect(page.getByText('Hello Ana <b>Ruiz</b> & Co,')).toBeVisible();
+  await expect(page.getByText('Hello Night <b>Shift</b> & Co,')).toBeVisible();
 });
 
 test('a user requests a link and signs in with its code', async ({

@@ -4,6 +4,7 @@ import {setTimeout as sleep} from 'node:timers/promises';
 import {PROJECT_DIRECTORY} from '../../scripts/commands';
 
 const START_TIMEOUT_MS = 120_000;
+const STOP_TIMEOUT_MS = 30_000;
 const POLL_INTERVAL_MS = 200;
 
 export type Stop = () => Promise<void>;
@@ -25,7 +26,9 @@ export function startProcess(
   return async () => {
     process.off('exit', terminate);
     terminate();
+    const killTimer = setTimeout(() => child.kill('SIGKILL'), STOP_TIMEOUT_MS);
     await exited;
+    clearTimeout(killTimer);
   };
 }
 

@@ -44,7 +44,7 @@ test('sign-in states', async ({plant, openPhone}) => {
 
   const {link, html} = await readMail(await inviteUser(plant));
   await openMailLink(phone, link);
-  await phone.getText('Welcome, Ana Ruiz').waitFor();
+  await phone.getText('Welcome, Night Shift').waitFor();
   await saveScreenshots(phone, 'welcome');
   for (const [name, open] of [
     ['link-page', () => phone.page.goto(link)],
@@ -60,17 +60,17 @@ test('sign-in states', async ({plant, openPhone}) => {
 test('users', async ({plant, openPhone}) => {
   const siteIds = [plant.site.id];
   await postRecord(plant.api, 'site', buildSite({name: 'Riverside Works'}));
-  await insertUser('Ben Okafor', 'technician', siteIds);
+  await insertUser('Day Shift', 'technician', siteIds);
   await insertUser(
-    'Maximiliane von Hohenberg-Wittgenstein',
+    'Instandhaltungsplanung Papiermaschine Nord',
     'analyst',
     siteIds,
   );
-  await insertUser('Priya Nair', 'analyst', [...siteIds, randomUUID()]);
+  await insertUser('Reliability Team', 'analyst', [...siteIds, randomUUID()]);
   const formerUserId = await insertUser('Tom Walsh', 'technician', siteIds);
   await plant.api.updateUser(formerUserId, {isActive: false});
   await inviteUser(plant, {
-    email: `ana.${randomUUID().slice(0, 4)}@example.com`,
+    email: `shift.${randomUUID().slice(0, 4)}@example.com`,
   });
   const phone = await openPhone(plant.adminEmail);
   await openSetting(phone, 'Users');
@@ -79,20 +79,20 @@ test('users', async ({plant, openPhone}) => {
 
   await phone.pressControl('Invite user');
   await saveScreenshots(phone, 'invite');
-  await phone.typeText('E-mail', 'ana@mill');
+  await phone.typeText('E-mail', 'shift@mill');
   await phone.pressControl('Send invitation');
   await saveScreenshots(phone, 'invite-errors');
   await phone.pressControl('Close');
   await phone.pressControl('Discard');
 
-  await phone.pressControl(/^Ana Ruiz,/);
+  await phone.pressControl(/^Night Shift,/);
   await scrollScreen(phone, 600);
   await saveScreenshots(phone, 'user-invited');
   await phone.pressControl(/^Deactivate,/);
   await saveScreenshots(phone, 'user-deactivate');
   await phone.pressControl('Cancel');
   await phone.pressControl('Close');
-  await phone.pressControl(/^Priya Nair,/);
+  await phone.pressControl(/^Reliability Team,/);
   await saveScreenshots(phone, 'user-other-sites');
   await phone.pressControl('Close');
   await phone.pressControl(/^Tom Walsh,/);

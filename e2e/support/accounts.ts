@@ -24,7 +24,7 @@ export async function inviteUser({api, site}, overrides = {}) {
   const {email} = await api.inviteUser({
     id: randomUUID(),
     email: createEmail(),
-    displayName: 'Ana Ruiz',
+    displayName: 'Night Shift',
     role: 'technician',
     siteIds: [site.id],
     language: 'en',

@@ -9,7 +9,7 @@ def build_invitation(site, **overrides):
     return {
         "id": create_id(),
         "email": f"{create_id()}@example.com",
-        "displayName": "Ana Ruiz",
+        "displayName": "Night Shift",
         "role": "technician",
         "siteIds": [site["id"]],
         "language": "en",

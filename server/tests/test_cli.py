@@ -16,7 +16,7 @@ def run_command(*arguments, **variables):
 
 def create_admin(email, *options, password=PASSWORD):
     return run_command(
-        "create-admin", email, "--display-name=Ana", f"--password={password}", *options
+        "create-admin", email, "--display-name=Shift", f"--password={password}", *options
     )
 
 
@@ -83,7 +83,7 @@ def test_create_admin_refuses_existing_email(admin):
 
 
 def test_create_admin_refuses_short_password():
-    assert_one_line_error(create_admin("ana@example.com", password="short"), "password")
+    assert_one_line_error(create_admin("shift@example.com", password="short"), "password")
 
 
 def test_rotate_epoch_changes_the_epoch(admin):

@@ -97,12 +97,12 @@ def test_language_has_every_string(language):
 @pytest.mark.parametrize(
     ("subtype", "expected_greeting"),
     [
-        ("plain", "Hello Ana Bcc: <b>{minutes}</b>,"),
-        ("html", "Hello Ana Bcc: &lt;b&gt;{minutes}&lt;/b&gt;,"),
+        ("plain", "Hello Shift Bcc: <b>{minutes}</b>,"),
+        ("html", "Hello Shift Bcc: &lt;b&gt;{minutes}&lt;/b&gt;,"),
     ],
 )
 def test_name_stays_text(anonymous, technician, session, mails, subtype, expected_greeting):
-    technician.user.display_name = "Ana\r\nBcc: <b>{minutes}</b>"
+    technician.user.display_name = "Shift\r\nBcc: <b>{minutes}</b>"
     session.commit()
 
     request_link(anonymous, technician.user.email)

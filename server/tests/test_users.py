@@ -54,7 +54,7 @@ def test_resent_invitation_signs_in(anonymous, admin, site, mails):
     assert verify_code(anonymous, get_code(mails[1])).status_code == 200
 
 
-@pytest.mark.parametrize("email", ["ana", "ana@mill", "a@example.com\nBcc: b@example.com"])
+@pytest.mark.parametrize("email", ["shift", "shift@mill", "a@example.com\nBcc: b@example.com"])
 def test_invitation_refuses_malformed_email(admin, site, email):
     response = admin.post("/invitations", json=build_invitation(site, email=email))
 

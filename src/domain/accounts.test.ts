@@ -30,17 +30,17 @@ it.each([
 });
 
 it.each([
-  [' Ana.Ruiz+cm@mill.example.com ', true],
-  ['ana@mill', false],
+  [' Night.Shift+cm@mill.example.com ', true],
+  ['shift@mill', false],
   ['ana ruiz@example.com', false],
-  ['ana@example.com, ben@example.com', false],
+  ['shift@example.com, day@example.com', false],
 ])('classifies "%s" as an e-mail address: %s', (text, expected) => {
   expect(isEmailAddress(text)).toBe(expected);
 });
 
 it.each([
-  ['Ana María Ruiz', 'AR'],
-  ['ben', 'B'],
+  ['Night Shift Lead', 'NL'],
+  ['planning', 'P'],
 ])('abbreviates %s as %s', (displayName, expected) => {
   expect(getInitials(displayName)).toBe(expected);
 });

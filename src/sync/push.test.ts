@@ -8,7 +8,7 @@ import {
 } from '../../test/syncPhone';
 import {createUnreachableError} from '../api/ApiError';
 import {discardFailedItem, retryQueueItem} from '../operations/queueItems';
-import {getMediaFileName} from './media';
+import {createMediaFile, getMediaFileName} from './media';
 
 const SERVER_ERROR = createApiError(500, 'http_500');
 const RETRY_DELAYS_MS = [5_000, 30_000, 300_000];
@@ -250,4 +250,39 @@ it('commits neither the record nor its queue item when the transaction fails', a
   await expect(commit).rejects.toThrow('disk is full');
   expect(await phone.findRecord('node', asset.id)).toBeNull();
   expect(await phone.listQueue()).toEqual([]);
+});
+
+describe('with two vibration readings queued', () => {
+  beforeEach(async () => {
+    await phone.setOnline(false);
+    for (let index = 0; index < 2; index++) {
+      const waveformKey = await createMediaFile(
+        phone.session,
+        phone.site.id,
+        'waveform',
+        Uint8Array.of(index),
+      );
+      await phone.saveReading({waveformKey});
+    }
+  });
+
+  it('uploads the second file alongside the first record', async () => {
+    phone.api.sendMutation.mockRejectedValueOnce(SERVER_ERROR);
+
+    await phone.setOnline(true);
+
+    expect(phone.server.media.size).toBe(2);
+  });
+
+  it('sends both readings when that early upload fails', async () => {
+    const {uploadMedia} = createFakeApi(phone.server);
+    phone.api.uploadMedia
+      .mockImplementationOnce(uploadMedia)
+      .mockRejectedValueOnce(SERVER_ERROR);
+
+    await phone.setOnline(true);
+
+    expect(await phone.listQueue()).toEqual([]);
+    expect(phone.server.media.size).toBe(2);
+  });
 });

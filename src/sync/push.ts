@@ -1,8 +1,13 @@
-import {eq} from 'drizzle-orm';
+import {eq, gt} from 'drizzle-orm';
 import {ApiError} from '../api/ApiError';
 import type {Connection} from '../database/database';
 import {findRecord} from '../database/records';
-import {droppedEdits, serverCopies, type QueueItem} from '../database/schema';
+import {
+  droppedEdits,
+  serverCopies,
+  syncQueue,
+  type QueueItem,
+} from '../database/schema';
 import type {ServerRecord, UpdateBodies} from '../domain/records';
 import {ensureMediaUploaded, MissingFileError, uploadMediaFile} from './media';
 import {
@@ -102,11 +107,30 @@ function isMissingMediaError(error: unknown) {
   );
 }
 
-async function sendQueueItem(context: SyncContext, item: QueueItem) {
-  const {siteId, media} = item;
-  await Promise.all(
-    media.map(file => ensureMediaUploaded(context, siteId, file)),
+/** Photos are left to their own turn, since they could use up the current request's timeout. */
+async function uploadNextVibrationFiles(
+  context: SyncContext,
+  {position}: QueueItem,
+) {
+  const [nextItem] = await context.database.read(connection =>
+    connection
+      .select()
+      .from(syncQueue)
+      .where(gt(syncQueue.position, position))
+      .orderBy(syncQueue.position)
+      .limit(1),
   );
+  if (nextItem?.state === 'local') {
+    await Promise.allSettled(
+      nextItem.media
+        .filter(file => file.kind !== 'photo')
+        .map(file => ensureMediaUploaded(context, nextItem.siteId, file)),
+    );
+  }
+}
+
+async function sendRecord(context: SyncContext, item: QueueItem) {
+  const {siteId, media} = item;
   try {
     return await context.api.sendMutation(item);
   } catch (error) {
@@ -118,6 +142,19 @@ async function sendQueueItem(context: SyncContext, item: QueueItem) {
       media.map(file => uploadMediaFile(context, siteId, file)),
     );
     return context.api.sendMutation(item);
+  }
+}
+
+/** The next item's files travel with this item's record. If they fail, their own item repeats them. */
+async function sendQueueItem(context: SyncContext, item: QueueItem) {
+  await Promise.all(
+    item.media.map(file => ensureMediaUploaded(context, item.siteId, file)),
+  );
+  const nextUpload = uploadNextVibrationFiles(context, item).catch(() => {});
+  try {
+    return await sendRecord(context, item);
+  } finally {
+    await nextUpload;
   }
 }
 

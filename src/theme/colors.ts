@@ -23,6 +23,7 @@ export const LIGHT_COLORS = {
   bearingMarker: '#7C3AED',
   /** The selected segment of a segmented control. */
   raisedFill: '#FDFDFE',
+  track: '#CDD4DD',
   scrim: 'rgba(12,19,28,0.55)',
 };
 
@@ -53,6 +54,7 @@ export const DARK_COLORS: Colors = {
   orderMarker: '#5EEAD4',
   bearingMarker: '#C4A7FF',
   raisedFill: '#101923',
+  track: '#324152',
   scrim: 'rgba(0,0,0,0.65)',
 };
 

@@ -1,7 +1,7 @@
 import X from 'lucide-react-native/icons/x';
 import {useEffect, useRef, type ReactElement, type ReactNode} from 'react';
 import {useTranslation} from 'react-i18next';
-import {Keyboard} from 'react-native';
+import {Keyboard, useWindowDimensions} from 'react-native';
 import ActionSheet, {
   ScrollView,
   type ActionSheetRef,
@@ -26,13 +26,15 @@ export function ModalSheet({title, onClose, children}: Props): ReactElement {
   const {t} = useTranslation();
   const {colors} = useTheme();
   const styles = useStyles();
+  // The library does not lay out again after a rotation, so a new width mounts it anew.
+  const {width} = useWindowDimensions();
   const sheet = useRef<ActionSheetRef>(null);
   const afterClose = useRef<(() => void) | undefined>(undefined);
 
   useEffect(() => {
     Keyboard.dismiss();
     sheet.current?.show();
-  }, []);
+  }, [width]);
   // The sheet's native modal is still presented during `onClose`, and iOS would present a picker on it.
   useEffect(() => () => afterClose.current?.(), []);
 
@@ -43,6 +45,7 @@ export function ModalSheet({title, onClose, children}: Props): ReactElement {
 
   return (
     <ActionSheet
+      key={width}
       ref={sheet}
       gestureEnabled
       onClose={onClose}

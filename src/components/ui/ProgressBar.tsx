@@ -40,7 +40,7 @@ const useStyles = createThemedStyles(colors => ({
     height: 8,
     borderRadius: RADII.pill,
     overflow: 'hidden',
-    backgroundColor: colors.brandBorder,
+    backgroundColor: colors.track,
   },
   primary: {backgroundColor: colors.brand},
   secondary: {backgroundColor: colors.outline},
