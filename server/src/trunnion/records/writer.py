@@ -6,7 +6,7 @@ from typing import Annotated, TypeVar
 from uuid import UUID
 
 from fastapi import Depends, Header
-from sqlalchemy import func, update
+from sqlalchemy import bindparam, func, update
 from sqlalchemy.dialects.postgresql import insert
 from sqlalchemy.ext.asyncio import AsyncSession
 
@@ -24,6 +24,17 @@ RecordT = TypeVar("RecordT", bound=Record)
 
 SITE_VERSION_CHANNEL = "site_version"
 
+INCREMENT_SITE_VERSION = (
+    update(Site)
+    .where(Site.id == bindparam("site_id"))
+    .values(latest_version=Site.latest_version + 1)
+    .returning(
+        Site.latest_version,
+        func.pg_notify(SITE_VERSION_CHANNEL, func.concat_ws(" ", Site.id, Site.latest_version)),
+    )
+    .execution_options(synchronize_session=False)
+)
+
 
 async def increment_site_version(session: AsyncSession, site_id: UUID) -> int:
     """Lock the site until commit and return the version for the rows of this transaction.
@@ -31,13 +42,7 @@ async def increment_site_version(session: AsyncSession, site_id: UUID) -> int:
     The lock makes versions commit in order, so a sync cursor never skips a row.
     PostgreSQL delivers the notification for live updates only if the transaction commits.
     """
-    payload = func.concat_ws(" ", Site.id, Site.latest_version)
-    result = await session.execute(
-        update(Site)
-        .where(Site.id == site_id)
-        .values(latest_version=Site.latest_version + 1)
-        .returning(Site.latest_version, func.pg_notify(SITE_VERSION_CHANNEL, payload))
-    )
+    result = await session.execute(INCREMENT_SITE_VERSION, {"site_id": site_id})
     return int(result.scalar_one())
 
 
