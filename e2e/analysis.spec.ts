@@ -1,5 +1,9 @@
+import {readFile} from 'node:fs/promises';
+import {buildPointReading} from '../dev/builders';
+import {postRecord} from '../dev/stack/accounts';
 import {configureAssistant, saveBpfoReading} from './support/assistant';
 import {expect, test} from './support/fixtures';
+import {dragFingers} from './support/touch';
 import {postVibrationHistory} from './support/vibrationHistory';
 
 const SPECTRUM_NAME = /^Spectrum from/;
@@ -13,29 +17,6 @@ async function openMeasuredPoint({plant, openPhone}) {
   await phone.openPoint();
   await phone.getControl(SPECTRUM_NAME, 'img').hover();
   return phone;
-}
-
-/** Moves each finger from its `start` to its `end`, both relative to the centre of `chart`. */
-async function dragFingers(chart, fingers) {
-  const page = chart.page();
-  const {x, y, width, height} = await chart.boundingBox();
-  const client = await page.context().newCDPSession(page);
-  const stepCount = 12;
-  for (let step = 0; step <= stepCount; step++) {
-    const share = step / stepCount;
-    await client.send('Input.dispatchTouchEvent', {
-      type: step === 0 ? 'touchStart' : 'touchMove',
-      touchPoints: fingers.map(({start, end}, id) => ({
-        id,
-        x: x + width / 2 + start[0] + share * (end[0] - start[0]),
-        y: y + height / 2 + start[1] + share * (end[1] - start[1]),
-      })),
-    });
-  }
-  await client.send('Input.dispatchTouchEvent', {
-    type: 'touchEnd',
-    touchPoints: [],
-  });
 }
 
 test('the spectrum takes a sideways drag and a pinch, and leaves a vertical drag to the screen', async ({
@@ -94,3 +75,56 @@ test('Show on spectrum scrolls to the spectrum, with the cursor on the evidence'
   });
   await expect(phone.getText(/^88\.\d Hz · .* mm\/s$/)).toBeVisible();
 });
+
+test('two fingers pan a zoomed spectrum', async ({plant, openPhone}) => {
+  const phone = await openMeasuredPoint({plant, openPhone});
+  const chart = phone.getControl(SPECTRUM_NAME, 'img');
+  await expect(chart).toHaveAccessibleName(/from 0\.0 Hz/);
+
+  await dragFingers(chart, [
+    {start: [40, 0], end: [-80, 0]},
+    {start: [100, 0], end: [-20, 0]},
+  ]);
+
+  await expect(chart).not.toHaveAccessibleName(/from 0\.0 Hz/);
+});
+
+test('the waveform zooms in with its button', async ({plant, openPhone}) => {
+  const phone = await openMeasuredPoint({plant, openPhone});
+  const chart = phone.getControl(/^Waveform of/, 'img');
+  const previousText = await chart.textContent();
+
+  await phone.pressControl(/^Zoom in/);
+
+  await expect(chart).not.toHaveText(previousText);
+});
+
+test('older readings load on demand', async ({plant, openPhone}) => {
+  for (let index = 0; index < 30; index++) {
+    await postRecord(plant.api, 'reading', buildPointReading(plant.point));
+  }
+  const phone = await openPhone(plant.adminEmail);
+  await phone.openPoint();
+  await phone.getText('24 readings').waitFor();
+  await phone.page.mouse.move(8, 400);
+  await phone.page.mouse.wheel(0, 4000);
+
+  await phone.pressControl('Load older readings');
+
+  await expect(phone.getText('30 readings')).toBeAttached();
+});
+
+for (const kind of ['waveform', 'spectrum']) {
+  test(`the ${kind} is shared as CSV`, async ({plant, openPhone}) => {
+    const phone = await openMeasuredPoint({plant, openPhone});
+    await phone.pressControl('More options');
+    const download = phone.page.waitForEvent('download');
+
+    await phone.pressControl(new RegExp(`^Share ${kind} as CSV`));
+
+    const text = await readFile(await (await download).path(), 'utf8');
+    expect(text.trim().split('\n')).toHaveLength(
+      kind === 'waveform' ? 4097 : 1602,
+    );
+  });
+}

@@ -1,6 +1,7 @@
 import {postAction, restartAndOpenAction} from './support/actions';
 import {expect, test} from './support/fixtures';
 import {drawPhoto} from './support/photos';
+import {dragFingers} from './support/touch';
 
 async function dragLeft({page}) {
   await page.mouse.move(330, 400);
@@ -56,4 +57,17 @@ test('returns to the action after the photo is removed', async ({
     .click();
 
   await expect(technician.getText('1 of 10')).toBeVisible();
+});
+
+test('enlarges the photo with a pinch', async ({technician}) => {
+  const {width} = await getPhotoBox(technician);
+
+  await dragFingers(technician.getControl('Photo 1', 'img'), [
+    {start: [-30, 0], end: [-120, 0]},
+    {start: [30, 0], end: [120, 0]},
+  ]);
+
+  await expect
+    .poll(async () => (await getPhotoBox(technician)).width)
+    .toBeGreaterThan(1.5 * width);
 });
