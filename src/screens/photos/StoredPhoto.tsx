@@ -70,6 +70,8 @@ const useStyles = createThemedStyles(colors => ({
     overflow: 'hidden',
     borderRadius: RADII.control,
     backgroundColor: colors.neutralFill,
+    // A press that begins on the spinner would be lost when the image replaces it.
+    pointerEvents: 'none',
   },
   notice: {alignItems: 'center', gap: SPACING.xs, padding: SPACING.sm},
 }));
